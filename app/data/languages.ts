@@ -1,0 +1,18 @@
+export const LANGUAGES = [
+  'en',
+  'de',
+  'es',
+  'fr',
+  'it',
+  'nl',
+  'pl',
+  'pt',
+  'uk',
+  'ja',
+] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+export function isLanguage(code: string): code is Language {
+  return LANGUAGES.some(language => language === code);
+}

@@ -1,0 +1,29 @@
+export interface LookupResult {
+  found: boolean;
+  name?: string;
+  brand?: string;
+  category?: string;
+}
+
+export interface LookupCacheEntry {
+  /** 13-digit GTIN. */
+  barcode: string;
+  payload: Omit<LookupResult, 'found'>;
+  fetchedAt: string;
+  found: boolean;
+}
+
+/** Keyed by `barcode`. */
+export type LookupCache = Record<string, LookupCacheEntry>;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const FOUND_TTL_MS = 30 * DAY_MS;
+const NOT_FOUND_TTL_MS = 7 * DAY_MS;
+
+export function isCacheEntryExpired(
+  entry: LookupCacheEntry,
+  timestamp: string,
+): boolean {
+  const ageMs = Date.parse(timestamp) - Date.parse(entry.fetchedAt);
+  return ageMs >= (entry.found ? FOUND_TTL_MS : NOT_FOUND_TTL_MS);
+}
