@@ -1,0 +1,108 @@
+import memoize from 'lodash-es/memoize';
+
+import type { Language } from '@app/data/languages';
+
+import type { CatalogEntry } from './catalogEntries';
+import { type CatalogName, getCatalogNames } from './catalogNames';
+import {
+  getGrammar,
+  getStem,
+  getStemKey,
+  type Grammar,
+  splitSearchKeys,
+} from './grammar';
+import { LANGUAGE_DATA } from './languageData';
+import { type Modifier, MODIFIERS } from './modifiers';
+
+/** The lookup tables that classify names in one language. */
+export interface Lexicon {
+  grammar: Grammar;
+  entryByPhrase: Map<string, CatalogEntry>;
+  entryByStemKey: Map<string, CatalogEntry>;
+  /** The leading words of each longer stem key: "extra", "extra virgin"... */
+  partialStemKeys: Set<string>;
+  descriptorStems: Set<string>;
+  modifierByWord: Map<string, Modifier>;
+  /** Keys of `modifierByWord` that can begin a compound. */
+  modifierPrefixes: string[];
+}
+
+/** If entries share a key, the more commonly bought one keeps it. */
+function indexEntries(
+  names: CatalogName[],
+  getKey: (name: CatalogName) => string,
+): Map<string, CatalogEntry> {
+  const entryByKey = new Map<string, CatalogEntry>();
+  for (const name of names) {
+    const key = getKey(name);
+    if (!entryByKey.has(key)) entryByKey.set(key, name.entry);
+  }
+  return entryByKey;
+}
+
+/** Lists often omit prepositions: "pasta dientes" for "pasta de dientes". */
+function getShortenedNames(
+  names: CatalogName[],
+  grammar: Grammar,
+): CatalogName[] {
+  return names
+    .filter(name => name.words.some(word => grammar.prepositions.has(word)))
+    .map(name => {
+      const words = name.words.filter(word => !grammar.prepositions.has(word));
+      return { ...name, words, stemKey: getStemKey(words, grammar) };
+    })
+    .filter(name => name.words.length > 1);
+}
+
+function getPartialKeys({ stemKey }: CatalogName): string[] {
+  const stems = stemKey.split(' ');
+  return stems.slice(1).map((_, index) => stems.slice(0, index + 1).join(' '));
+}
+
+function indexModifiers(
+  language: Language,
+): Pick<Lexicon, 'modifierByWord' | 'modifierPrefixes'> {
+  const wordLists = LANGUAGE_DATA[language].grammar.modifiers;
+  const modifierByWord = new Map<string, Modifier>();
+  const modifierPrefixes: string[] = [];
+  for (const modifier of MODIFIERS) {
+    for (const listedWord of splitSearchKeys(wordLists[modifier.id])) {
+      const word = listedWord.replace('-', '');
+      modifierByWord.set(word, modifier);
+      if (listedWord.endsWith('-')) modifierPrefixes.push(word);
+    }
+  }
+  return { modifierByWord, modifierPrefixes };
+}
+
+export const getLexicon: (language: Language) => Lexicon = memoize(
+  (language: Language) => {
+    const grammar = getGrammar(language);
+    const fullNames = getCatalogNames(language);
+    const names = fullNames.concat(getShortenedNames(fullNames, grammar));
+    const descriptors = splitSearchKeys(
+      LANGUAGE_DATA[language].grammar.descriptors,
+    );
+    return {
+      grammar,
+      entryByPhrase: indexEntries(names, name => name.words.join(' ')),
+      entryByStemKey: indexEntries(names, name => name.stemKey),
+      partialStemKeys: new Set(names.flatMap(getPartialKeys)),
+      descriptorStems: new Set(descriptors.map(word => getStem(word, grammar))),
+      ...indexModifiers(language),
+    };
+  },
+);
+
+/** True for an amount, a container, a cut or a quality: "500", "bag", "organic". */
+export function isDescriptor(word: string, lexicon: Lexicon): boolean {
+  return (
+    Number.isInteger(Number(word)) ||
+    lexicon.modifierByWord.has(word) ||
+    lexicon.descriptorStems.has(getStem(word, lexicon.grammar))
+  );
+}
+
+export function isCatalogWord(word: string, lexicon: Lexicon): boolean {
+  return lexicon.entryByStemKey.has(getStem(word, lexicon.grammar));
+}
