@@ -1,4 +1,5 @@
 import type { Product } from './entities';
+import { normalizeDigits } from './numberInput';
 
 export type BarcodeFormat = 'ean-13' | 'ean-8' | 'upc-a' | 'upc-e';
 
@@ -63,7 +64,7 @@ function getTypedCodeFormats(code: string): BarcodeFormat[] {
 
 function parseCandidates(text: string, format?: BarcodeFormat): Barcode[] {
   // U+2010 to U+2015 are the hyphens and dashes that keyboards substitute.
-  const code = text.normalize('NFKC').replace(/[\s\u2010-\u2015-]/g, '');
+  const code = normalizeDigits(text).replace(/[\s\u2010-\u2015-]/g, '');
   const formats = format ? [format] : getTypedCodeFormats(code);
   return formats
     .filter(candidate => CODE_PATTERNS[candidate].test(code))
