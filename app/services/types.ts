@@ -53,7 +53,10 @@ export interface SharedFile {
 /** A cancelled share sheet is not an error. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
-  /** Resolves to false if the user cancels the share sheet. */
+  /**
+   * Resolves to false if the user cancels the share sheet. Android does not
+   * report a cancellation, so there it always resolves to true.
+   */
   shareFile(file: SharedFile): Promise<boolean>;
 }
 
