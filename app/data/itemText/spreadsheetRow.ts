@@ -1,0 +1,65 @@
+import { getNameKey } from '@app/data/text';
+
+import { matchAmount } from './amountPatterns';
+import { parseAmount } from './parseAmount';
+import { type ParsedItem, parseItemText } from './parseItemText';
+import { getLocaleLanguage, PHRASES } from './phrases';
+import { getUnitWordAmount } from './unitWords';
+
+const QUANTITY_HEADER_KEYS = new Set(
+  Object.values(PHRASES)
+    .flatMap(phrases => phrases.quantityHeaders)
+    .map(getNameKey),
+);
+
+/**
+ * Reads a name, a quantity and a unit from `cells` in any order. The other
+ * cells after the name become the note. Returns `undefined` for a header row.
+ */
+export function parseSpreadsheetRow(
+  cells: string[],
+  locale: string,
+  isSavedProductName: (name: string) => boolean,
+): (ParsedItem & { note?: string }) | undefined {
+  if (cells.some(cell => QUANTITY_HEADER_KEYS.has(getNameKey(cell)))) {
+    return undefined;
+  }
+
+  const language = getLocaleLanguage(locale);
+  const amounts = cells.map(cell =>
+    isSavedProductName(cell) ? undefined : matchAmount(cell, language),
+  );
+  const units = cells.map(cell => getUnitWordAmount(cell, language));
+  const textIndex = cells.findIndex(
+    (_, index) => !amounts[index] && !units[index],
+  );
+  // Without a text cell, a unit word such as "Rolls" is the name.
+  const nameIndex =
+    textIndex >= 0 ? textIndex : Math.max(0, units.findIndex(Boolean));
+  const unitIndex = units.findIndex(
+    (unit, index) => unit && index !== nameIndex,
+  );
+  // The number before the unit wins over a row number or a price.
+  const amountIndex = amounts[unitIndex - 1]
+    ? unitIndex - 1
+    : amounts.findIndex((amount, index) => amount && index !== nameIndex);
+
+  const name = cells[nameIndex] ?? '';
+  const match = amounts[amountIndex];
+  const amount =
+    match &&
+    parseAmount(
+      { ...match, unitWord: match.unitWord ?? cells[unitIndex] },
+      locale,
+    );
+  const hasAmount = amount !== undefined && amount.quantity !== 0;
+  const item = hasAmount
+    ? { name, ...amount }
+    : parseItemText(name, locale, isSavedProductName);
+
+  const amountIndexes = hasAmount ? [amountIndex, unitIndex] : [];
+  const note = cells
+    .filter((_, index) => index > nameIndex && !amountIndexes.includes(index))
+    .join(', ');
+  return note ? { ...item, note } : item;
+}
