@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -24,5 +24,6 @@ export function shiftMonth(month: string, monthCount: number): string {
 
 /** Negative if `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  // Date.parse reads both as UTC midnight, so daylight saving has no effect.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }

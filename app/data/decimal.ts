@@ -9,7 +9,9 @@ export function roundQuantity(value: BigSource): number {
 }
 
 export function roundMoney(value: BigSource, currency: string): number {
+  // The first rounding drops the residue of a division, so 1.98 / 12 is 0.165.
   return Big(value)
+    .round(10)
     .round(getCurrencyDecimals(currency), Big.roundHalfUp)
     .toNumber();
 }

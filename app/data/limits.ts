@@ -7,7 +7,7 @@ export const COUNT_LIMITS = {
   priceRecordsPerMonth: 5_000,
 } as const;
 
-export type CountLimitName = keyof typeof COUNT_LIMITS;
+type CountLimitName = keyof typeof COUNT_LIMITS;
 
 /** Inclusive maximum text lengths. */
 export const LENGTH_LIMITS = {
@@ -30,7 +30,7 @@ export const MAX_FILE_MEGABYTES = 100;
 
 export class LimitExceededError extends RangeError {
   constructor(
-    readonly limitName: CountLimitName | 'quantity',
+    readonly limitName: CountLimitName | 'quantity' | 'note',
     readonly limit: number,
     value: number,
   ) {
@@ -50,5 +50,11 @@ export function assertCountWithinLimit(
 export function assertQuantityWithinLimit(quantity: number): void {
   if (quantity >= QUANTITY_LIMIT) {
     throw new LimitExceededError('quantity', QUANTITY_LIMIT, quantity);
+  }
+}
+
+export function assertNoteWithinLimit(note: string): void {
+  if (note.length > LENGTH_LIMITS.note) {
+    throw new LimitExceededError('note', LENGTH_LIMITS.note, note.length);
   }
 }

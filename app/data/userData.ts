@@ -1,8 +1,5 @@
 import type { UserData } from './entities';
 
-/** Version of the stored data and of backup files. */
-export const SCHEMA_VERSION = 1;
-
 export function createEmptyUserData(currency: string): UserData {
   return {
     lists: {},

@@ -1,0 +1,90 @@
+import { countDaysBetween } from './dates';
+import { addDecimals, subtractDecimals } from './decimal';
+import type { InventoryItem, Product } from './entities';
+import {
+  type Amount,
+  convertQuantity,
+  getPriceUnit,
+  getQuantityStep,
+  type Unit,
+} from './units';
+
+const EXPIRY_WARNING_DAYS = 3;
+
+/** An inventory item with its product. */
+export interface StockRow {
+  item: InventoryItem;
+  product: Product;
+}
+
+function getQuantityInDefaultUnit({ item, product }: StockRow): number {
+  if (item.unit === product.defaultUnit) return item.quantity;
+  return (
+    convertQuantity(item, product.defaultUnit, product.packageSize) ??
+    item.quantity
+  );
+}
+
+export function isLowStock(row: StockRow): boolean {
+  return getQuantityInDefaultUnit(row) <= (row.product.lowStockThreshold ?? 0);
+}
+
+/** The unit that stock of `product` is added in. */
+export function getStockUnit(
+  product: Product,
+  item: InventoryItem | undefined,
+): Unit {
+  return item?.unit ?? product.defaultUnit;
+}
+
+/** `amount` in the stock unit, or `undefined` on a unit mismatch. */
+export function convertToStockAmount(
+  amount: Amount,
+  product: Product,
+  item: InventoryItem | undefined,
+): Amount | undefined {
+  const unit = getStockUnit(product, item);
+  const quantity = convertQuantity(amount, unit, product.packageSize);
+  return quantity === undefined ? undefined : { quantity, unit };
+}
+
+/** threshold − quantity + 1, at least 1. */
+export function getRestockAmount(row: StockRow): Amount {
+  const shortfall = subtractDecimals(
+    row.product.lowStockThreshold ?? 0,
+    getQuantityInDefaultUnit(row),
+  );
+  return {
+    quantity: Math.max(1, addDecimals(shortfall, 1)),
+    unit: row.product.defaultUnit,
+  };
+}
+
+/** Rounds small units up to the stepper's step, so that nobody shops for 1 g. */
+export function getRoundedRestockAmount(row: StockRow): Amount {
+  const { quantity, unit } = getRestockAmount(row);
+  if (unit === getPriceUnit(unit)) return { quantity, unit };
+
+  const step = getQuantityStep(unit);
+  return { quantity: Math.ceil(quantity / step) * step, unit };
+}
+
+/** Days until the use-by date, negative once it has passed, if it is flagged. */
+export function getExpiryWarningDays(
+  item: InventoryItem,
+  today: string,
+): number | undefined {
+  if (!item.expiryDate || item.quantity === 0) return undefined;
+
+  const dayCount = countDaysBetween(today, item.expiryDate);
+  return dayCount <= EXPIRY_WARNING_DAYS ? dayCount : undefined;
+}
+
+/** A passed date belongs to stock that ran out, not to what is added next. */
+export function getCarriedExpiryDate(
+  item: InventoryItem,
+  today: string,
+): string | undefined {
+  const hasPassed = item.expiryDate !== undefined && item.expiryDate < today;
+  return item.quantity === 0 && hasPassed ? undefined : item.expiryDate;
+}

@@ -1,0 +1,137 @@
+import Big from 'big.js';
+import findLast from 'lodash-es/findLast';
+import groupBy from 'lodash-es/groupBy';
+import sortBy from 'lodash-es/sortBy';
+
+import { shiftDate } from './dates';
+import type { PriceRecord, Product, Store } from './entities';
+import { calculatePercentChange, convertPrice, type Price } from './prices';
+import { getPriceUnit, type Unit } from './units';
+
+/** One product's price records, oldest first. */
+export type PriceHistory = readonly PriceRecord[];
+
+export interface StorePrice {
+  /** Absent for records without a store. */
+  store?: Store;
+  /** The store's records, converted to the unit of `latest`. */
+  records: PriceHistory;
+  latest: PriceRecord;
+  /** Whether the unit of `latest` is the product's comparison unit. */
+  isComparable: boolean;
+  isCheapest: boolean;
+}
+
+/** Store comparisons ignore prices from before this date. */
+export function getComparisonStartDate(today: string): string {
+  return shiftDate(today, -365);
+}
+
+export function getRecordsSince(
+  history: PriceHistory,
+  startDate: string,
+): PriceHistory {
+  return history.filter(record => record.date >= startDate);
+}
+
+/** Converts each record to a price per `unit` and drops those that cannot. */
+export function convertHistory(
+  history: PriceHistory,
+  unit: Unit,
+  product: Product,
+): PriceHistory {
+  return history.flatMap(record => {
+    if (record.unit === unit) return record;
+    const unitPrice = convertPrice(record, unit, product.packageSize);
+    return unitPrice === undefined ? [] : { ...record, unitPrice, unit };
+  });
+}
+
+/** The latest record that converts to `unit`, at `storeId` if it is given. */
+export function findLatestPrice(
+  history: PriceHistory,
+  product: Product,
+  { unit, storeId }: { unit: Unit; storeId?: string },
+): PriceRecord | undefined {
+  return findLast(
+    history,
+    record =>
+      (storeId === undefined || record.storeId === storeId) &&
+      convertPrice(record, getPriceUnit(unit), product.packageSize) !==
+        undefined,
+  );
+}
+
+/** The product's price unit, unless `latestPrice` cannot convert to it. */
+function getComparisonUnit(product: Product, latestPrice: Price): Unit {
+  const priceUnit = getPriceUnit(product.defaultUnit);
+  const isConvertible =
+    convertPrice(latestPrice, priceUnit, product.packageSize) !== undefined;
+  return isConvertible ? priceUnit : latestPrice.unit;
+}
+
+function isRanked({
+  store,
+  isComparable,
+}: Omit<StorePrice, 'isCheapest'>): boolean {
+  return isComparable && store !== undefined && !store.deleted;
+}
+
+/** Cheapest first, unranked last. `isCheapest` needs two ranked stores. */
+export function rankStorePrices(
+  product: Product,
+  history: PriceHistory,
+  stores: Record<string, Store>,
+): StorePrice[] {
+  const latestRecord = history.at(-1);
+  if (!latestRecord) return [];
+
+  const unit = getComparisonUnit(product, latestRecord);
+  const historyByStoreId = groupBy(history, record => record.storeId ?? '');
+  const storePrices = Object.entries(historyByStoreId).flatMap(
+    ([storeId, storeHistory]) => {
+      const isComparable =
+        findLatestPrice(storeHistory, product, { unit }) !== undefined;
+      const storeUnit = isComparable ? unit : storeHistory.at(-1)?.unit;
+      const records = convertHistory(storeHistory, storeUnit ?? unit, product);
+      const latest = records.at(-1);
+      return latest
+        ? { store: stores[storeId], records, latest, isComparable }
+        : [];
+    },
+  );
+
+  const rankedPrices = storePrices
+    .filter(isRanked)
+    .map(({ latest }) => latest.unitPrice);
+  const lowestPrice =
+    rankedPrices.length > 1 ? Math.min(...rankedPrices) : undefined;
+  return sortBy(storePrices, [
+    storePrice => !isRanked(storePrice),
+    storePrice => storePrice.latest.unitPrice,
+  ]).map(storePrice => ({
+    ...storePrice,
+    isCheapest:
+      isRanked(storePrice) && storePrice.latest.unitPrice === lowestPrice,
+  }));
+}
+
+/** Unrounded. */
+export function calculateAveragePrice({ records, latest }: StorePrice): Price {
+  const sum = records.reduce(
+    (total, record) => total.plus(record.unitPrice),
+    Big(0),
+  );
+  return { unitPrice: sum.div(records.length).toNumber(), unit: latest.unit };
+}
+
+/** The store's latest price against the one before it, in whole percent. */
+export function calculatePriceChange({
+  records,
+  latest,
+}: StorePrice): number | undefined {
+  const previous = records.at(-2);
+  return (
+    previous && calculatePercentChange(previous.unitPrice, latest.unitPrice)
+  );
+}

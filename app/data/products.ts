@@ -1,0 +1,98 @@
+import orderBy from 'lodash-es/orderBy';
+import union from 'lodash-es/union';
+
+import { roundMoney } from './decimal';
+import type { Product } from './entities';
+import { memoizeByReference } from './memoizeByReference';
+import { convertPrice, getTargetPrice } from './prices';
+import { getNameKey } from './text';
+import { convertQuantity, getPriceUnit } from './units';
+
+export const QUICK_PICK_COUNT = 12;
+
+/** A saved product, or without `id`, one that is created when it is first used. */
+export type ProductCandidate = Pick<Product, 'name' | 'defaultUnit'> &
+  Partial<Product>;
+
+export function createProduct(
+  candidate: ProductCandidate,
+  id: string,
+): Product {
+  return {
+    barcodes: [],
+    pinned: false,
+    useCount: 0,
+    source: 'manual',
+    ...candidate,
+    id,
+  };
+}
+
+const getProductNameKey = memoizeByReference((product: Product) =>
+  getNameKey(product.name),
+);
+
+/** Of the products that share a name key, the most used one is indexed. */
+const indexProductsByName = memoizeByReference(
+  (products: Record<string, Product>) => {
+    const index = new Map<string, Product>();
+    Object.values(products).forEach(product => {
+      const nameKey = getProductNameKey(product);
+      const indexedUseCount = index.get(nameKey)?.useCount ?? -1;
+      if (product.useCount > indexedUseCount) index.set(nameKey, product);
+    });
+    return index;
+  },
+);
+
+export function findProductByName(
+  products: Record<string, Product>,
+  name: string,
+): Product | undefined {
+  return indexProductsByName(products).get(getNameKey(name));
+}
+
+/** The pinned products, then the most used of the others. */
+export function getQuickPicks(products: readonly Product[]): Product[] {
+  const pinnedProducts = products.filter(product => product.pinned);
+  const mostUsedProducts = products
+    .filter(product => !product.pinned && product.useCount > 0)
+    .sort((first, second) => second.useCount - first.useCount)
+    .slice(0, QUICK_PICK_COUNT);
+  return [...orderBy(pinnedProducts, 'useCount', 'desc'), ...mostUsedProducts];
+}
+
+/** `target` keeps its own fields and takes from `source` those that it lacks. */
+export function mergeProductFields(
+  source: Product,
+  target: Product,
+  currency: string,
+): Product {
+  const packageSize = target.packageSize ?? source.packageSize;
+  const sourcePrice = getTargetPrice(source);
+  const convertedPrice =
+    sourcePrice &&
+    convertPrice(sourcePrice, getPriceUnit(target.defaultUnit), packageSize);
+  const sourceTargetPrice =
+    convertedPrice && roundMoney(convertedPrice, currency);
+  const sourceThreshold =
+    source.lowStockThreshold &&
+    convertQuantity(
+      { quantity: source.lowStockThreshold, unit: source.defaultUnit },
+      target.defaultUnit,
+      packageSize,
+    );
+
+  return {
+    ...target,
+    brand: target.brand ?? source.brand,
+    barcodes: union(target.barcodes, source.barcodes),
+    category: target.category ?? source.category,
+    imageId: target.imageId ?? source.imageId,
+    packageSize,
+    targetPrice: target.targetPrice ?? sourceTargetPrice,
+    lowStockThreshold: target.lowStockThreshold ?? sourceThreshold,
+    pinned: target.pinned || source.pinned,
+    useCount: target.useCount + source.useCount,
+  };
+}
