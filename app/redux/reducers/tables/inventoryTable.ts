@@ -1,0 +1,113 @@
+import { toLocalDate } from '@app/data/dates';
+import { addDecimals, subtractDecimals } from '@app/data/decimal';
+import type {
+  InventoryItem,
+  ListItem,
+  Product,
+  UserData,
+} from '@app/data/entities';
+import {
+  convertToStockAmount,
+  getCarriedExpiryDate,
+} from '@app/data/inventory';
+import { assertQuantityWithinLimit } from '@app/data/limits';
+import { getDefaultLocation } from '@app/data/locations';
+import type { Amount } from '@app/data/units';
+
+export interface StockChange {
+  timestamp: string;
+  /** Used if the product is not in the inventory yet. */
+  newInventoryItemId: string;
+}
+
+/** Adds `difference`, in the item's unit. The stock is floored at 0. */
+export function changeStock(
+  item: InventoryItem,
+  difference: number,
+  timestamp: string,
+): void {
+  const quantity = Math.max(0, addDecimals(item.quantity, difference));
+  assertQuantityWithinLimit(quantity);
+  item.expiryDate = getCarriedExpiryDate(
+    item,
+    toLocalDate(new Date(timestamp)),
+  );
+  item.quantity = quantity;
+  item.updatedAt = timestamp;
+}
+
+/** Returns the added amount in the stock unit, or `undefined` on a unit mismatch. */
+export function addStock(
+  userData: UserData,
+  product: Product,
+  amount: Amount,
+  { timestamp, newInventoryItemId }: StockChange,
+): Amount | undefined {
+  const stockAmount = convertToStockAmount(
+    amount,
+    product,
+    userData.inventory[product.id],
+  );
+  if (!stockAmount) return undefined;
+
+  const item = (userData.inventory[product.id] ??= {
+    id: newInventoryItemId,
+    productId: product.id,
+    quantity: 0,
+    unit: stockAmount.unit,
+    location: getDefaultLocation(product.category),
+    updatedAt: timestamp,
+  });
+  changeStock(item, stockAmount.quantity, timestamp);
+  return stockAmount;
+}
+
+function withTransferredAmount(
+  item: ListItem,
+  transferredAmount: Amount | undefined,
+): ListItem {
+  return {
+    ...item,
+    transferred: transferredAmount !== undefined,
+    transferredAmount,
+  };
+}
+
+/** Adds `amount` to the stock and returns `item` with the transfer recorded. */
+export function transferToInventory(
+  userData: UserData,
+  item: ListItem,
+  amount: Amount,
+  stockChange: StockChange,
+): ListItem {
+  const product = userData.products[item.productId];
+  if (!product || item.transferred) return item;
+  return withTransferredAmount(
+    item,
+    addStock(userData, product, amount, stockChange),
+  );
+}
+
+/**
+ * Applies the difference between `newAmount` and what `item` transferred. A
+ * `newAmount` that is absent or cannot convert reverses the transfer.
+ */
+export function reviseTransfer(
+  userData: UserData,
+  item: ListItem,
+  newAmount: Amount | undefined,
+  timestamp: string,
+): ListItem {
+  const product = userData.products[item.productId];
+  const stock = userData.inventory[item.productId];
+  if (!product || !stock || !item.transferredAmount) return item;
+
+  const previous = convertToStockAmount(item.transferredAmount, product, stock);
+  const next = newAmount && convertToStockAmount(newAmount, product, stock);
+  changeStock(
+    stock,
+    subtractDecimals(next?.quantity ?? 0, previous?.quantity ?? 0),
+    timestamp,
+  );
+  return withTransferredAmount(item, next);
+}

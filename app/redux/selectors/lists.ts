@@ -1,0 +1,79 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import maxBy from 'lodash-es/maxBy';
+import sortBy from 'lodash-es/sortBy';
+
+import type { ListItem, ShoppingList } from '@app/data/entities';
+import { buildListRow, summarizeList } from '@app/data/listTotals';
+import { getHistory } from '@app/data/monthlyTable';
+
+import type { RootState } from '../rootReducer';
+import { selectPriceIndex } from './history';
+import {
+  selectCurrency,
+  selectListItemTable,
+  selectListTable,
+  selectProductTable,
+} from './tables';
+
+const NO_ITEMS: readonly ListItem[] = [];
+
+export const selectLists = createSelector([selectListTable], lists =>
+  sortBy(Object.values(lists), 'sortIndex'),
+);
+
+/** The default destination of "Add to list". */
+export const selectLastUsedList = createSelector([selectLists], lists =>
+  maxBy(lists, 'updatedAt'),
+);
+
+export function selectList(
+  state: RootState,
+  listId: string,
+): ShoppingList | undefined {
+  return selectListTable(state)[listId];
+}
+
+export function selectListItems(
+  state: RootState,
+  listId: string,
+): readonly ListItem[] {
+  return selectListItemTable(state)[listId] ?? NO_ITEMS;
+}
+
+/** A row keeps its identity until one of its inputs changes. */
+const getListRow = weakMapMemoize(buildListRow);
+
+export const selectListRows = createSelector(
+  [
+    selectListItems,
+    selectProductTable,
+    selectPriceIndex,
+    (state: RootState, listId: string) => selectList(state, listId)?.storeId,
+    selectCurrency,
+  ],
+  (items, products, priceIndex, storeId, currency) =>
+    items.flatMap(item => {
+      const product = products[item.productId];
+      const history = getHistory(priceIndex, item.productId);
+      return product
+        ? getListRow(item, product, history, storeId, currency)
+        : [];
+    }),
+);
+
+export const selectListSummary = createSelector(
+  [selectListRows],
+  summarizeList,
+);
+
+/** The products that are unchecked on any list. */
+export const selectListedProductIds = createSelector(
+  [selectListItemTable],
+  (listItems): ReadonlySet<string> =>
+    new Set(
+      Object.values(listItems)
+        .flat()
+        .filter(item => !item.checked)
+        .map(item => item.productId),
+    ),
+);
