@@ -3,7 +3,7 @@ import memoize from 'lodash-es/memoize';
 
 import type { Language } from '@app/data/languages';
 import { LENGTH_LIMITS } from '@app/data/limits';
-import { normalizeDigits } from '@app/data/numberInput';
+import { getDecimalSeparator, normalizeDigits } from '@app/data/numberInput';
 
 import { PHRASES } from './phrases';
 import { listUnitWords } from './unitWords';
@@ -21,11 +21,14 @@ const MAX_MATCH_LENGTH = 2 * LENGTH_LIMITS.productName;
 
 /** Japanese characters need no space between a name and its amount. */
 const JAPANESE = '[ぁ-ヿ一-鿿ｦ-ﾟ]';
-const FRACTION = String.raw`(?:\d+[ -])?\d+[/⁄]\d+|(?:\d+ ?)?[¼-¾⅐-⅞]`;
+/** Single digits only: "80/20" describes the product. */
+const FRACTION = String.raw`(?:\d+[ -])?\d[/⁄]\d|(?:\d+ ?)?[¼-¾⅐-⅞]`;
 const DECIMAL = String.raw`\d{1,3}(?:['’]\d{3})+|\d{1,3}(?: 000)+|\d+(?:[.,]\d+)*|[.,]\d+`;
+const SPACE_GROUPED = String.raw`\d{1,3}(?: \d{3})+`;
 const NUMBER = `(?<number>${FRACTION}|${DECIMAL})`;
 /** 1 to 30. A larger number after a name is usually a variety: "Heinz 57". */
 const SMALL_COUNT = String.raw`(?<number>[1-9]|[12]\d|30)`;
+const YEAR = String.raw`(?:19|20)\d\d\b`;
 const TIMES = '[xх×✕*]';
 const SEPARATOR = '(?: ?[:=、…] ?|[,;] | [-–—] |[–—])';
 const FIRST_NAME = String.raw`(?<name>.*?[^\s,;:=–—-])`;
@@ -40,7 +43,8 @@ function createAlternation(words: string[]): string {
 }
 
 const getPatterns = memoize((language: Language) => {
-  const { connectors, one, half, numberLabels, fixedNames } = PHRASES[language];
+  const { connectors, one, half, ranges, numberLabels, fixedNames } =
+    PHRASES[language];
   const unitWord = createAlternation(
     listUnitWords(language).map(({ word }) => word),
   );
@@ -49,10 +53,20 @@ const getPatterns = memoize((language: Language) => {
     ...PHRASES.en.numberLabels,
     ...numberLabels,
   ]);
+  const fixedName = createAlternation([
+    ...PHRASES.en.fixedNames,
+    ...fixedNames,
+  ]).replace(/ /g, '[ -]');
   const connector = `${createAlternation([...PHRASES.en.connectors, ...connectors])}(?: |(?<=['’]))`;
+  const range = String.raw`\d+ (?:[-–—]|${createAlternation(ranges)}) \d`;
+  // "1 500 g" is 1500 g in French, but "2 400 g cans" is two cans in English.
+  const decimal =
+    getDecimalSeparator(language) === ','
+      ? `^${SPACE_GROUPED}|${DECIMAL}`
+      : DECIMAL;
   const measure =
     String.raw`(?:(?<multiplierBefore>\d+) ?${TIMES} ?)?` +
-    `(?<number>${FRACTION}|${DECIMAL}|${numberWord})[ -]?` +
+    `(?<number>${FRACTION}|${decimal}|${numberWord})[ -]?` +
     String.raw`(?<unitWord>${unitWord})\.?` +
     String.raw`(?: ?${TIMES} ?(?<multiplierAfter>\d+))?`;
   const gap = `(?:${SEPARATOR}| |(?<=${JAPANESE}))`;
@@ -74,24 +88,23 @@ const getPatterns = memoize((language: Language) => {
     // milk 2x
     `${FIRST_NAME}${gap}${NUMBER} ?${TIMES}`,
     // milk (2)
-    String.raw`${FIRST_NAME} ?\( ?${TIMES}?${NUMBER}${TIMES}? ?\)`,
+    String.raw`${FIRST_NAME} ?\( ?(?!${YEAR})${TIMES}?${NUMBER}${TIMES}? ?\)`,
     // milk: 2
     String.raw`${FIRST_NAME}(?<!\d)${SEPARATOR}${NUMBER}`,
     // 2 apples
-    `${NUMBER}(?: [-–—])? ${LAST_NAME}`,
+    `(?!${range})${NUMBER}(?: [-–—])? ${LAST_NAME}`,
     // eggs 12
     String.raw`${FIRST_NAME}(?<!(?:^| )${numberLabel}\.?)${gap}${SMALL_COUNT}`,
   ];
 
   return {
     items: itemSources.map(source => new RegExp(`^${source}$`, 'i')),
-    amounts: [measure, `${TIMES}?${NUMBER}${TIMES}?`].map(
-      source => new RegExp(`^${source}$`, 'i'),
-    ),
-    fixedName: new RegExp(
-      `(?<=^| )${createAlternation([...PHRASES.en.fixedNames, ...fixedNames])}s?(?![a-z])`,
-      'gi',
-    ),
+    amounts: [
+      measure,
+      `${TIMES}?${NUMBER}${TIMES}?`,
+      `(?<number>${SPACE_GROUPED})`,
+    ].map(source => new RegExp(`^${source}$`, 'i')),
+    fixedName: new RegExp(`(?<=^| )${fixedName}(?![a-z])`, 'gi'),
   };
 });
 

@@ -60,6 +60,7 @@ describe('parseListText', () => {
     '野菜：',
     '【野菜】',
     '----------',
+    '```text',
     '- [ ]',
   ])('skips the heading or empty line "%s"', line => {
     expect(parseNames(`${line}\nmilk`)).toEqual(['milk']);
@@ -75,6 +76,8 @@ describe('parseListText', () => {
   it.each([
     'rice\t1.5\tkg',
     '1.5\tkg\trice',
+    '"rice"\t"1.5"\t"kg"',
+    '| Item | Qty |\n|:--|--:|\n| rice | 1.5 kg |',
     'rice\t1.5 kg\t\t',
     '7\trice\t1,5\tkg',
     'Item\tQty\tUnit\nrice\t1.5\tkg',
@@ -88,6 +91,16 @@ describe('parseListText', () => {
     'rice\t1.5\tkg\tbasmati',
   ])('reads the note in %j', text => {
     expect(parseEnglishList(text)).toEqual([{ ...RICE, note: 'basmati' }]);
+  });
+
+  it('keeps a quoted multi-line cell in its row', () => {
+    expect(parseEnglishList('rice\t1.5\tkg\t"long\ngrain"')).toEqual([
+      { ...RICE, note: 'long grain' },
+    ]);
+  });
+
+  it('reads thousands grouped by a space in a quantity cell', () => {
+    expect(parseEnglishList('rice\t1 500\tg')[0]?.quantity).toBe(1500);
   });
 
   it.each(['5 Alive', 'Cola 2L', 'Beans (dried)', 'Re:'])(

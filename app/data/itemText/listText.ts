@@ -7,7 +7,11 @@ import { removeLineMarkers } from './lineMarkers';
 import { parseAmount } from './parseAmount';
 import { type ParsedItem, parseItemText } from './parseItemText';
 import { getLocaleLanguage } from './phrases';
-import { parseSpreadsheetRow } from './spreadsheetRow';
+import {
+  parseSpreadsheetRow,
+  splitCells,
+  unquoteCells,
+} from './spreadsheetRow';
 import { getUnitLabel } from './unitWords';
 
 export interface ParsedLine extends ParsedItem {
@@ -30,7 +34,7 @@ const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 /** "Dairy:", "*Dairy:*", "# Dairy", "**Dairy**", "== Dairy ==", "【乳製品】". */
 const HEADING =
   /[:：][*_]{0,2}$|^#{1,6} |^\*\*[^*]+\*\*$|^==.*==$|^【[^】]*】$/;
-const BLANK_OR_DIVIDER = /^[-–—─=_*~#.,;`\s]*$/;
+const BLANK_OR_DIVIDER = /^[-–—─=_*~#.,;:|\s]*$|^```\w*$/;
 const TRAILING_PUNCTUATION = / ?[,;、。]$/;
 const PARENTHESIZED_NOTE = /^([^(（]+)[(（]([^()（）]+)[)）]$/;
 
@@ -74,11 +78,11 @@ function parseLineContent(
   if (sharedItem) return sharedItem;
   if (BLANK_OR_DIVIDER.test(text) || HEADING.test(text)) return undefined;
 
-  const cells = content.split('\t').map(cleanText).filter(Boolean);
+  const cells = splitCells(content);
   if (cells.length > 1) {
     return parseSpreadsheetRow(cells, locale, isSavedProductName);
   }
-  const itemText = text.replace(TRAILING_PUNCTUATION, '');
+  const itemText = (cells[0] ?? '').replace(TRAILING_PUNCTUATION, '');
   return parseTypedLine(itemText, locale, isSavedProductName);
 }
 
@@ -92,7 +96,8 @@ export function parseListText(
   isSavedProductName: (name: string) => boolean,
 ): ParsedLine[] {
   const items: ParsedLine[] = [];
-  for (const line of removeInvisibleCharacters(text).split(LINE_BREAK)) {
+  const lines = unquoteCells(removeInvisibleCharacters(text)).split(LINE_BREAK);
+  for (const line of lines) {
     const trimmedLine = line.trim();
     const previousItem = items[items.length - 1];
     if (previousItem && trimmedLine.startsWith(NOTE_MARKER)) {

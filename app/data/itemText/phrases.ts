@@ -9,6 +9,8 @@ interface Phrases {
   one: string[];
   /** Words for 0.5 before a unit: "half a kilo of rice". */
   half: string[];
+  /** Words inside a range, which is not an amount: "2 or 3 apples". */
+  ranges: string[];
   /** Words whose following number is part of the name: "diapers size 4". */
   numberLabels: string[];
   /** Names that start like an amount or a unit: "7 up", "can opener". */

@@ -1,6 +1,7 @@
 import { getNameKey } from '@app/data/text';
 
 import { matchAmount } from './amountPatterns';
+import { cleanText } from './cleanText';
 import { parseAmount } from './parseAmount';
 import { type ParsedItem, parseItemText } from './parseItemText';
 import { getLocaleLanguage, PHRASES } from './phrases';
@@ -11,6 +12,23 @@ const QUANTITY_HEADER_KEYS = new Set(
     .flatMap(phrases => phrases.quantityHeaders)
     .map(getNameKey),
 );
+
+const QUOTED_CELL = /(?<=^|\t)"((?:[^"]|""){0,1000})"(?=\t|$)/gm;
+const MARKDOWN_TABLE_ROW = /^\|.*\|$/;
+
+/** Spreadsheets quote a cell that holds a line break or tab. Both become spaces. */
+export function unquoteCells(text: string): string {
+  if (!text.includes('\t')) return text;
+  return text.replace(QUOTED_CELL, (_, cell: string) =>
+    cleanText(cell).replace(/""/g, '"'),
+  );
+}
+
+/** The non-empty cells of a tab-separated or Markdown table row. */
+export function splitCells(line: string): string[] {
+  const delimiter = MARKDOWN_TABLE_ROW.test(line) ? '|' : '\t';
+  return line.split(delimiter).map(cleanText).filter(Boolean);
+}
 
 /**
  * Reads a name, a quantity and a unit from `cells` in any order. The other
