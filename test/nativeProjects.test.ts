@@ -1,23 +1,17 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { LANGUAGES } from '@app/data/languages';
+
 import { name as appName } from '../app.json';
 import { dependencies, version } from '../package.json';
 
 const ANDROID_SOURCE_DIRECTORY = 'android/app/src/main';
 const IOS_SOURCE_DIRECTORY = 'ios/Pennyshelf';
-const LANGUAGE_TAGS = [
-  'en',
-  'de',
-  'es',
-  'fr',
-  'it',
-  'nl',
-  'pl',
-  'pt-BR',
-  'uk',
-  'ja',
-];
+// The app's `pt` is Brazilian Portuguese, which both platforms tag `pt-BR`.
+const LANGUAGE_TAGS = LANGUAGES.map(language =>
+  language === 'pt' ? 'pt-BR' : language,
+);
 
 function resolveProjectPath(relativePath: string): string {
   return path.join(__dirname, '..', relativePath);
