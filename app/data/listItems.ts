@@ -24,7 +24,7 @@ export function createUncheckedItem(fields: UncheckedFields): ListItem {
 }
 
 function mergeNotes(first?: string, second?: string): string | undefined {
-  if (!first || !second || first === second) return first ?? second;
+  if (!first || !second || first === second) return first || second;
 
   const note = `${first}; ${second}`;
   assertNoteWithinLimit(note);
@@ -37,6 +37,7 @@ export function addOrMergeItem(
   newItem: ListItem,
   product: Product | undefined,
 ): ListItem[] {
+  assertNoteWithinLimit(newItem.note ?? '');
   const candidates = items.filter(
     item => item.productId === newItem.productId && !item.checked,
   );

@@ -8,7 +8,10 @@ import { type Amount, convertQuantity } from '@app/data/units';
 import { defineOperation, getTimestamp } from './defineOperation';
 import { addStock, changeStock } from './tables/inventoryTable';
 import { replaceListItem } from './tables/listItemTable';
-import { createProductResolver } from './tables/productTable';
+import {
+  createProductResolver,
+  hasUnitDependentFields,
+} from './tables/productTable';
 import { readDraft } from './tables/readDraft';
 
 type InventoryFields = Pick<
@@ -35,11 +38,11 @@ const saveInventoryItem = defineOperation(
     if (!product) return;
 
     assertQuantityWithinLimit(fields.quantity);
-    // The low-stock check needs the stock to convert to the default unit.
-    if (
+    const isUnitMismatch =
       convertQuantity(fields, product.defaultUnit, product.packageSize) ===
-      undefined
-    ) {
+      undefined;
+    // Adopting the stock's unit spares the next purchase a mismatch prompt.
+    if (isUnitMismatch && !hasUnitDependentFields(product)) {
       product.defaultUnit = fields.unit;
     }
     userData.inventory[product.id] = {

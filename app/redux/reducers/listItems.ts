@@ -1,7 +1,10 @@
 import { v4 as createId } from 'uuid';
 
 import type { ListItem, UserData } from '@app/data/entities';
-import { assertQuantityWithinLimit } from '@app/data/limits';
+import {
+  assertNoteWithinLimit,
+  assertQuantityWithinLimit,
+} from '@app/data/limits';
 import { createUncheckedItem } from '@app/data/listItems';
 import { getPaidPrice } from '@app/data/listTotals';
 import type { PriceInput } from '@app/data/prices';
@@ -20,7 +23,10 @@ import {
 } from './tables/listItemTable';
 import { markListUpdated } from './tables/listTable';
 import { replaceRecord } from './tables/monthlyRecords';
-import { createProductResolver } from './tables/productTable';
+import {
+  createProductResolver,
+  hasUnitDependentFields,
+} from './tables/productTable';
 import {
   detachPriceRecords,
   findPurchase,
@@ -110,6 +116,7 @@ const updateListItem = defineOperation(
 
     const { quantity, unit } = amount;
     assertQuantityWithinLimit(quantity);
+    assertNoteWithinLimit(note ?? '');
     const updatedItem = {
       ...reviseTransfer(userData, item, amount, timestamp),
       quantity,
@@ -121,7 +128,10 @@ const updateListItem = defineOperation(
     markListUpdated(userData, item.listId, timestamp);
 
     const product = userData.products[item.productId];
-    if (product && isFirstUse) product.defaultUnit = unit;
+    if (!product || !isFirstUse) return;
+    const isDefaultUnitInUse =
+      hasUnitDependentFields(product) || product.id in userData.inventory;
+    if (!isDefaultUnitInUse) product.defaultUnit = unit;
   },
 );
 

@@ -1,8 +1,15 @@
-import type { UserData } from '@app/data/entities';
-import { DEFAULT_LOCATION } from '@app/data/locations';
+import difference from 'lodash-es/difference';
+import uniq from 'lodash-es/uniq';
+
+import type { Settings, UserData } from '@app/data/entities';
+import { BUILT_IN_LOCATIONS, DEFAULT_LOCATION } from '@app/data/locations';
 
 import { defineOperation } from './defineOperation';
 import { readDraft } from './tables/readDraft';
+
+function setCustomLocations(settings: Settings, names: string[]): void {
+  settings.customLocations = difference(uniq(names), BUILT_IN_LOCATIONS);
+}
 
 function relocateItems(
   userData: UserData,
@@ -18,8 +25,7 @@ function relocateItems(
 const addLocation = defineOperation(
   (name: string) => name,
   ({ settings }, name) => {
-    if (!settings.customLocations.includes(name))
-      settings.customLocations.push(name);
+    setCustomLocations(settings, [...settings.customLocations, name]);
   },
 );
 
@@ -27,8 +33,9 @@ const renameLocation = defineOperation(
   (input: { oldName: string; newName: string }) => input,
   (userData, { oldName, newName }) => {
     const { settings } = userData;
-    settings.customLocations = settings.customLocations.map(name =>
-      name === oldName ? newName : name,
+    setCustomLocations(
+      settings,
+      settings.customLocations.map(name => (name === oldName ? newName : name)),
     );
     relocateItems(userData, oldName, newName);
   },

@@ -1,6 +1,7 @@
+import min from 'lodash-es/min';
 import { v4 as createId } from 'uuid';
 
-import type { Product, UserData } from '@app/data/entities';
+import type { InventoryItem, Product, UserData } from '@app/data/entities';
 import {
   assertCountWithinLimit,
   assertQuantityWithinLimit,
@@ -21,21 +22,17 @@ import {
   removeListItems,
 } from './tables/listItemTable';
 import { mapMatchingRecords } from './tables/monthlyRecords';
+import { findBarcodeOwners } from './tables/productTable';
 import { detachPriceRecords } from './tables/purchaseTable';
 import { readDraft } from './tables/readDraft';
 
 function hasBarcodeConflict(
   userData: UserData,
   productId: string,
-  barcodes: readonly string[] = [],
+  barcodes: readonly string[] | undefined,
 ): boolean {
-  return (
-    barcodes.length > 0 &&
-    Object.values(readDraft(userData.products)).some(
-      product =>
-        product.id !== productId &&
-        product.barcodes.some(barcode => barcodes.includes(barcode)),
-    )
+  return findBarcodeOwners(readDraft(userData.products), barcodes).some(
+    ({ id }) => id !== productId,
   );
 }
 
@@ -71,9 +68,9 @@ const updateProduct = defineOperation(
     ) {
       const quantity =
         stockQuantity ?? convertQuantity(stock, unit, packageSize);
-      if (quantity === undefined) return;
-      assertQuantityWithinLimit(quantity);
-      Object.assign(stock, { quantity, unit });
+      if (quantity === undefined && stock.quantity > 0) return;
+      Object.assign(stock, { quantity: quantity ?? 0, unit });
+      assertQuantityWithinLimit(stock.quantity);
     }
     Object.assign(product, changes);
   },
@@ -128,6 +125,13 @@ function reassignReferences(
   }
 }
 
+/** Ignores the date of stock that ran out. */
+function getEarliestExpiryDate(
+  items: (InventoryItem | undefined)[],
+): string | undefined {
+  return min(items.map(item => (item?.quantity ? item.expiryDate : undefined)));
+}
+
 const mergeProducts = defineOperation(
   (input: {
     sourceId: string;
@@ -165,7 +169,10 @@ const mergeProducts = defineOperation(
       const mergedStock = userData.inventory[targetId];
       if (mergedStock) {
         mergedStock.location = (targetStock ?? sourceStock).location;
-        mergedStock.expiryDate ??= sourceStock.expiryDate;
+        mergedStock.expiryDate = getEarliestExpiryDate([
+          sourceStock,
+          targetStock,
+        ]);
       }
     }
 

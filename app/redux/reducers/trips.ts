@@ -138,6 +138,8 @@ function learnAisleOrder(
   const checkedCategories = sortBy(storeItems, 'checkedAt').flatMap(
     item => userData.products[item.productId]?.category ?? [],
   );
+  if (new Set(checkedCategories).size < 2) return;
+
   store.categoryOrder = learnCategoryOrder(
     store.categoryOrder,
     checkedCategories,

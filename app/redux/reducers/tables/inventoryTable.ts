@@ -1,5 +1,9 @@
 import { toLocalDate } from '@app/data/dates';
-import { addDecimals, subtractDecimals } from '@app/data/decimal';
+import {
+  addDecimals,
+  roundQuantity,
+  subtractDecimals,
+} from '@app/data/decimal';
 import type {
   InventoryItem,
   ListItem,
@@ -12,7 +16,7 @@ import {
 } from '@app/data/inventory';
 import { assertQuantityWithinLimit } from '@app/data/limits';
 import { getDefaultLocation } from '@app/data/locations';
-import type { Amount } from '@app/data/units';
+import { type Amount, convertExactly } from '@app/data/units';
 
 export interface StockChange {
   timestamp: string;
@@ -88,6 +92,19 @@ export function transferToInventory(
   );
 }
 
+/** Scales `stockAmount` by the ratio of `newAmount` to the amount of `item`. */
+function scaleStockAmount(
+  stockAmount: Amount,
+  item: ListItem,
+  newAmount: Amount,
+): Amount | undefined {
+  const ratio = convertExactly(newAmount, item.unit)?.div(item.quantity);
+  if (!ratio) return undefined;
+
+  const quantity = roundQuantity(ratio.times(stockAmount.quantity));
+  return { quantity, unit: stockAmount.unit };
+}
+
 /**
  * Applies the difference between `newAmount` and what `item` transferred. A
  * `newAmount` that is absent or cannot convert reverses the transfer.
@@ -103,7 +120,11 @@ export function reviseTransfer(
   if (!product || !stock || !item.transferredAmount) return item;
 
   const previous = convertToStockAmount(item.transferredAmount, product, stock);
-  const next = newAmount && convertToStockAmount(newAmount, product, stock);
+  // After a unit mismatch, the user's answer is the only known conversion.
+  const next =
+    newAmount &&
+    (convertToStockAmount(newAmount, product, stock) ??
+      (previous && scaleStockAmount(previous, item, newAmount)));
   changeStock(
     stock,
     subtractDecimals(next?.quantity ?? 0, previous?.quantity ?? 0),

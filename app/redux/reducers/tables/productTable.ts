@@ -14,8 +14,25 @@ type ProductResolver = (
   newProductId: string,
 ) => Product | undefined;
 
+export function findBarcodeOwners(
+  products: Record<string, Product>,
+  barcodes: readonly string[] = [],
+): Product[] {
+  if (barcodes.length === 0) return [];
+  return Object.values(products).filter(product =>
+    product.barcodes.some(barcode => barcodes.includes(barcode)),
+  );
+}
+
+/** Whether a new `defaultUnit` would change the meaning of a field of `product`. */
+export function hasUnitDependentFields(product: Product): boolean {
+  return (
+    product.targetPrice !== undefined || product.lowStockThreshold !== undefined
+  );
+}
+
 /**
- * The resolver returns a candidate's mutable product: found by id, found by
+ * The resolver returns a candidate's mutable product: found by id, barcode or
  * name, or created. One resolver serves all candidates of an operation.
  */
 export function createProductResolver(userData: UserData): ProductResolver {
@@ -25,7 +42,9 @@ export function createProductResolver(userData: UserData): ProductResolver {
 
   return (candidate, newProductId) => {
     const savedId =
-      candidate.id ?? findProductByName(savedProducts, candidate.name)?.id;
+      candidate.id ??
+      findBarcodeOwners(savedProducts, candidate.barcodes)[0]?.id ??
+      findProductByName(savedProducts, candidate.name)?.id;
     if (savedId) return userData.products[savedId];
 
     const nameKey = getNameKey(candidate.name);
