@@ -5,7 +5,7 @@ import { getSearchKey } from '@app/data/text';
 import type { Classification } from './catalogEntries';
 import { reduceCompound } from './compounds';
 import { getStem, splitWords } from './grammar';
-import { getLexicon, isDescriptor, type Lexicon } from './lexicon';
+import { findEntry, getLexicon, isDescriptor, type Lexicon } from './lexicon';
 import {
   applyModifiers,
   classifyByModifiers,
@@ -46,13 +46,12 @@ function findLongestMatch(
   let match: Match | undefined;
   for (let end = start + 1; end <= words.length; end++) {
     const stemKey = stems.slice(start, end).join(' ');
-    const stemEntry = lexicon.entryByStemKey.get(stemKey);
-    if (stemEntry) {
-      // The spelling separates names with one stem, such as "pesca" and "pesce".
-      const phrase = words.slice(start, end).join(' ');
-      const { classification } = lexicon.entryByPhrase.get(phrase) ?? stemEntry;
-      match = { start, end, classification };
-    }
+    const entry = findEntry(
+      words.slice(start, end).join(' '),
+      stemKey,
+      lexicon,
+    );
+    if (entry) match = { start, end, classification: entry.classification };
     if (!lexicon.partialStemKeys.has(stemKey)) break;
   }
   return match;

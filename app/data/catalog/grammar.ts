@@ -18,7 +18,7 @@ export interface Grammar {
   minCompoundHeadLength?: number;
   replacementByEnding: Map<string, string>;
   prepositions: Set<string>;
-  conjunctions: Set<string>;
+  ignoredWords: Set<string>;
 }
 
 export function splitSearchKeys(commaSeparatedList: string): string[] {
@@ -33,17 +33,17 @@ export const getGrammar: (language: Language) => Grammar = memoize(
       minCompoundHeadLength: grammar.minCompoundHeadLength,
       replacementByEnding: new Map(Object.entries(grammar.endings)),
       prepositions: new Set(splitSearchKeys(grammar.prepositions)),
-      conjunctions: new Set(splitSearchKeys(grammar.conjunctions)),
+      ignoredWords: new Set(splitSearchKeys(grammar.ignoredWords)),
     };
   },
 );
 
-/** Omits conjunctions, so that "mac and cheese" equals "mac & cheese". */
+/** Omits articles and conjunctions: "mac and cheese" equals "mac & cheese". */
 export function splitWords(searchKey: string, grammar: Grammar): string[] {
   const words =
     searchKey.replace(UKRAINIAN_APOSTROPHE_PATTERN, '').match(WORD_PATTERN) ??
     [];
-  return words.filter(word => !grammar.conjunctions.has(word));
+  return words.filter(word => !grammar.ignoredWords.has(word));
 }
 
 /** Replaces the longest inflectional ending, so all forms share one stem. */

@@ -1,7 +1,25 @@
 import type { Language } from '@app/data/languages';
 
+import deGrammar from './grammar/de.json';
 import enGrammar from './grammar/en.json';
+import esGrammar from './grammar/es.json';
+import frGrammar from './grammar/fr.json';
+import itGrammar from './grammar/it.json';
+import jaGrammar from './grammar/ja.json';
+import nlGrammar from './grammar/nl.json';
+import plGrammar from './grammar/pl.json';
+import ptGrammar from './grammar/pt.json';
+import ukGrammar from './grammar/uk.json';
+import deNames from './names/de.json';
 import enNames from './names/en.json';
+import esNames from './names/es.json';
+import frNames from './names/fr.json';
+import itNames from './names/it.json';
+import jaNames from './names/ja.json';
+import nlNames from './names/nl.json';
+import plNames from './names/pl.json';
+import ptNames from './names/pt.json';
+import ukNames from './names/uk.json';
 
 /** The fields are described in docs/catalog.md. Word lists are comma-separated. */
 export interface GrammarFile {
@@ -9,7 +27,7 @@ export interface GrammarFile {
   minCompoundHeadLength?: number;
   endings: Record<string, string>;
   prepositions: string;
-  conjunctions: string;
+  ignoredWords: string;
   descriptors: string;
   modifiers: typeof enGrammar.modifiers;
 }
@@ -20,19 +38,17 @@ interface LanguageData {
   grammar: GrammarFile;
 }
 
-const english = { names: enNames, grammar: enGrammar };
-
 export const LANGUAGE_DATA: Record<Language, LanguageData> = {
-  en: english,
-  de: english,
-  es: english,
-  fr: english,
-  it: english,
-  nl: english,
-  pl: english,
-  pt: english,
-  uk: english,
-  ja: english,
+  en: { names: enNames, grammar: enGrammar },
+  de: { names: deNames, grammar: deGrammar },
+  es: { names: esNames, grammar: esGrammar },
+  fr: { names: frNames, grammar: frGrammar },
+  it: { names: itNames, grammar: itGrammar },
+  nl: { names: nlNames, grammar: nlGrammar },
+  pl: { names: plNames, grammar: plGrammar },
+  pt: { names: ptNames, grammar: ptGrammar },
+  uk: { names: ukNames, grammar: ukGrammar },
+  ja: { names: jaNames, grammar: jaGrammar },
 };
 
 export function splitList(commaSeparatedList: string): string[] {

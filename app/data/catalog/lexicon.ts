@@ -21,6 +21,7 @@ export interface Lexicon {
   entryByStemKey: Map<string, CatalogEntry>;
   /** The leading words of each longer stem key: "extra", "extra virgin"... */
   partialStemKeys: Set<string>;
+  descriptors: Set<string>;
   descriptorStems: Set<string>;
   modifierByWord: Map<string, Modifier>;
   /** Keys of `modifierByWord` that can begin a compound. */
@@ -88,6 +89,7 @@ export const getLexicon: (language: Language) => Lexicon = memoize(
       entryByPhrase: indexEntries(names, name => name.words.join(' ')),
       entryByStemKey: indexEntries(names, name => name.stemKey),
       partialStemKeys: new Set(names.flatMap(getPartialKeys)),
+      descriptors: new Set(descriptors),
       descriptorStems: new Set(descriptors.map(word => getStem(word, grammar))),
       ...indexModifiers(language),
     };
@@ -105,4 +107,20 @@ export function isDescriptor(word: string, lexicon: Lexicon): boolean {
 
 export function isCatalogWord(word: string, lexicon: Lexicon): boolean {
   return lexicon.entryByStemKey.has(getStem(word, lexicon.grammar));
+}
+
+/** `phrase` and `stemKey` are the same words, as written and as stems. */
+export function findEntry(
+  phrase: string,
+  stemKey: string,
+  lexicon: Lexicon,
+): CatalogEntry | undefined {
+  // Spelling separates words with one stem: "pesca" (peach) and "pesce" (fish).
+  const exactEntry = lexicon.entryByPhrase.get(phrase);
+  if (exactEntry) return exactEntry;
+
+  // "sweet" is a descriptor, not the singular of "sweets".
+  const isGrammarWord =
+    lexicon.descriptors.has(phrase) || lexicon.grammar.prepositions.has(phrase);
+  return isGrammarWord ? undefined : lexicon.entryByStemKey.get(stemKey);
 }
