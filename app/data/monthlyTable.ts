@@ -1,5 +1,4 @@
 import sortedLastIndexBy from 'lodash-es/sortedLastIndexBy';
-import xor from 'lodash-es/xor';
 
 import { getMonth } from './dates';
 
@@ -72,6 +71,16 @@ export function buildProductIndex<Entry extends DatedRecord>(
   return index;
 }
 
+function hasSameElements(
+  first: readonly unknown[],
+  second: readonly unknown[],
+): boolean {
+  return (
+    first.length === second.length &&
+    first.every((element, index) => element === second[index])
+  );
+}
+
 /**
  * Equals `buildProductIndex(table)`. If only one month differs from
  * `previous.table`, the histories of unaffected products keep their identity.
@@ -87,18 +96,29 @@ export function updateProductIndex<Entry extends DatedRecord>(
   if (month === undefined) return previous.index;
   if (otherChangedMonths.length > 0) return buildProductIndex(table);
 
-  const records = table[month] ?? [];
-  const changedRecords = xor(previous.table[month], records);
+  const previousMonthIndex = buildProductIndex({
+    [month]: previous.table[month] ?? [],
+  });
+  const monthIndex = buildProductIndex({ [month]: table[month] ?? [] });
+  const productIds = new Set([
+    ...previousMonthIndex.keys(),
+    ...monthIndex.keys(),
+  ]);
+
   const index = new Map(previous.index);
-  for (const productId of new Set(
-    changedRecords.map(record => record.productId),
-  )) {
-    const history = getHistory(previous.index, productId);
-    index.set(productId, [
-      ...history.filter(record => getMonth(record.date) < month),
-      ...records.filter(record => record.productId === productId),
-      ...history.filter(record => getMonth(record.date) > month),
-    ]);
+  for (const productId of productIds) {
+    const records = getHistory(monthIndex, productId);
+    if (hasSameElements(records, getHistory(previousMonthIndex, productId)))
+      continue;
+
+    const previousHistory = getHistory(previous.index, productId);
+    const history = [
+      ...previousHistory.filter(record => getMonth(record.date) < month),
+      ...records,
+      ...previousHistory.filter(record => getMonth(record.date) > month),
+    ];
+    if (history.length > 0) index.set(productId, history);
+    else index.delete(productId);
   }
   return index;
 }

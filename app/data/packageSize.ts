@@ -16,7 +16,7 @@ export function derivePackageSize(
   const packages =
     amounts.find(({ unit }) => unit === 'pack') ??
     amounts.find(({ unit }) => unit === 'pcs');
-  if (!packages) return undefined;
+  if (!packages || packages.quantity === 0) return undefined;
 
   const content = packages === first ? second : first;
   const quantity = roundQuantity(Big(content.quantity).div(packages.quantity));

@@ -1,7 +1,10 @@
 import Big from 'big.js';
 import findLast from 'lodash-es/findLast';
 import groupBy from 'lodash-es/groupBy';
+import maxBy from 'lodash-es/maxBy';
 import sortBy from 'lodash-es/sortBy';
+import uniq from 'lodash-es/uniq';
+import uniqBy from 'lodash-es/uniqBy';
 
 import { shiftDate } from './dates';
 import type { PriceRecord, Product, Store } from './entities';
@@ -63,18 +66,40 @@ export function findLatestPrice(
 }
 
 /** The product's price unit, unless `latestPrice` cannot convert to it. */
-function getComparisonUnit(product: Product, latestPrice: Price): Unit {
+function getPreferredUnit(product: Product, latestPrice: Price): Unit {
   const priceUnit = getPriceUnit(product.defaultUnit);
   const isConvertible =
     convertPrice(latestPrice, priceUnit, product.packageSize) !== undefined;
   return isConvertible ? priceUnit : latestPrice.unit;
 }
 
+function isActiveStore(store: Store | undefined): boolean {
+  return store !== undefined && !store.deleted;
+}
+
+/** The unit that ranks the most stores. A tie goes to `preferredUnit`. */
+function getComparisonUnit(
+  product: Product,
+  history: PriceHistory,
+  stores: Record<string, Store>,
+  preferredUnit: Unit,
+): Unit {
+  const units = uniq([preferredUnit, ...history.map(({ unit }) => unit)]);
+  if (units.length === 1) return preferredUnit;
+
+  const records = history.filter(({ storeId = '' }) =>
+    isActiveStore(stores[storeId]),
+  );
+  const countStores = (unit: Unit) =>
+    uniqBy(convertHistory(records, unit, product), 'storeId').length;
+  return maxBy(units, countStores) ?? preferredUnit;
+}
+
 function isRanked({
   store,
   isComparable,
 }: Omit<StorePrice, 'isCheapest'>): boolean {
-  return isComparable && store !== undefined && !store.deleted;
+  return isComparable && isActiveStore(store);
 }
 
 /** Cheapest first, unranked last. `isCheapest` needs two ranked stores. */
@@ -86,7 +111,8 @@ export function rankStorePrices(
   const latestRecord = history.at(-1);
   if (!latestRecord) return [];
 
-  const unit = getComparisonUnit(product, latestRecord);
+  const preferredUnit = getPreferredUnit(product, latestRecord);
+  const unit = getComparisonUnit(product, history, stores, preferredUnit);
   const historyByStoreId = groupBy(history, record => record.storeId ?? '');
   const storePrices = Object.entries(historyByStoreId).flatMap(
     ([storeId, storeHistory]) => {

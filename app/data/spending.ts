@@ -91,13 +91,16 @@ export function compareWithUsualSpending(
   if (baselineMonths.length < MIN_BASELINE_MONTH_COUNT) return undefined;
 
   const lastDay = month === getMonth(today) ? getDayOfMonth(today) : undefined;
-  const baselinePurchases = baselineMonths
-    .flatMap(baselineMonth => purchases[baselineMonth] ?? [])
-    .filter(({ date }) => getDayOfMonth(date) <= (lastDay ?? Infinity));
-  const usualTotal = Big(summarizeSpending(baselinePurchases).total).div(
+  const sumComparedDays = (months: string[]) =>
+    summarizeSpending(
+      months
+        .flatMap(key => purchases[key] ?? [])
+        .filter(({ date }) => getDayOfMonth(date) <= (lastDay ?? Infinity)),
+    ).total;
+  const usualTotal = Big(sumComparedDays(baselineMonths)).div(
     baselineMonths.length,
   );
-  const { total } = summarizeSpending(purchases[month]);
+  const total = sumComparedDays([month]);
 
   return {
     difference: roundMoney(Big(total).minus(usualTotal), currency),

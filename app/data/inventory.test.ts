@@ -1,0 +1,90 @@
+import { buildInventoryItem, buildProduct, TODAY } from '@test/factories';
+
+import {
+  getExpiryWarningDays,
+  getRestockAmount,
+  getRoundedRestockAmount,
+  isLowStock,
+  type StockRow,
+} from './inventory';
+import type { Unit } from './units';
+
+function buildRow(
+  quantity: number,
+  unit: Unit,
+  lowStockThreshold: number | undefined,
+  defaultUnit = unit,
+): StockRow {
+  return {
+    item: buildInventoryItem({ quantity, unit }),
+    product: buildProduct({ lowStockThreshold, defaultUnit }),
+  };
+}
+
+describe('isLowStock', () => {
+  it.each([
+    [2, 2, true],
+    [2.001, 2, false],
+    [0, undefined, true],
+    [0.001, undefined, false],
+  ])('for stock %d and threshold %s is %s', (quantity, threshold, isLow) => {
+    expect(isLowStock(buildRow(quantity, 'kg', threshold))).toBe(isLow);
+  });
+
+  it.each([
+    [2, false],
+    [0.5, true],
+  ])('converts %d kg for a threshold of 500 g: %s', (quantity, isLow) => {
+    expect(isLowStock(buildRow(quantity, 'kg', 500, 'g'))).toBe(isLow);
+  });
+});
+
+describe('Add to list', () => {
+  it.each([
+    [3, 1, 3],
+    [3, 10, 1],
+    [undefined, 0, 1],
+    [0.3, 0.1, 1.2],
+  ])(
+    'adds threshold %s − stock %d + 1, at least 1: %d',
+    (threshold, stock, quantity) => {
+      expect(getRestockAmount(buildRow(stock, 'kg', threshold))).toEqual({
+        quantity,
+        unit: 'kg',
+      });
+    },
+  );
+
+  it.each([
+    [500, 'g', 100],
+    [250, 'ml', 300],
+    [499.8, 'kg', 1.2],
+  ] as const)(
+    'rounds only g and ml up to the step for Add all: %d %s of 500 adds %d',
+    (stock, unit, quantity) => {
+      expect(getRoundedRestockAmount(buildRow(stock, unit, 500))).toEqual({
+        quantity,
+        unit,
+      });
+    },
+  );
+});
+
+describe('getExpiryWarningDays', () => {
+  it.each([
+    ['2027-03-19', undefined],
+    ['2027-03-18', 3],
+    ['2027-03-15', 0],
+    ['2027-03-13', -2],
+  ])('flags from three days before: %s gives %s', (expiryDate, dayCount) => {
+    expect(
+      getExpiryWarningDays(buildInventoryItem({ expiryDate }), TODAY),
+    ).toBe(dayCount);
+  });
+
+  it('does not flag stock that ran out', () => {
+    const item = buildInventoryItem({ quantity: 0, expiryDate: TODAY });
+
+    expect(getExpiryWarningDays(item, TODAY)).toBeUndefined();
+  });
+});
