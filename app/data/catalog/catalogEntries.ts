@@ -10,8 +10,8 @@ import type { Language } from '@app/data/languages';
 import type { Unit } from '@app/data/units';
 
 import entriesByCategory from './entries.json';
+import entryLists from './entryLists.json';
 import { LANGUAGE_DATA, splitList } from './languageData';
-import popularity from './popularity.json';
 
 export interface Classification {
   category: BuiltInCategory;
@@ -24,10 +24,13 @@ export interface CatalogEntry {
   displayName: string;
   synonyms: string[];
   classification: Classification;
+  /** True if other products use the name as a flavor: "lemon", "honey". */
+  isIngredient: boolean;
 }
 
 function readEntries(language: Language): CatalogEntry[] {
   const { names } = LANGUAGE_DATA[language];
+  const ingredientIds = new Set(splitList(entryLists.ingredients));
   return BUILT_IN_CATEGORIES.flatMap(category =>
     Object.entries(entriesByCategory[category]).map(([id, fields]) => {
       const [displayName = id, ...synonyms] = splitList(names[id] ?? '');
@@ -37,7 +40,8 @@ function readEntries(language: Language): CatalogEntry[] {
         // JSON strings have no literal types; catalogData.test.ts checks them.
         defaultUnit: fields.defaultUnit as Unit,
       };
-      return { id, displayName, synonyms, classification };
+      const isIngredient = category === 'produce' || ingredientIds.has(id);
+      return { id, displayName, synonyms, classification, isIngredient };
     }),
   );
 }
@@ -46,8 +50,8 @@ function readEntries(language: Language): CatalogEntry[] {
 export const getCatalogEntries: (language: Language) => CatalogEntry[] =
   memoize((language: Language) => {
     const popularIds = union(
-      splitList(popularity.quickPicks[language]),
-      splitList(popularity.frequentEntries),
+      splitList(entryLists.quickPicks[language]),
+      splitList(entryLists.frequent),
     );
     const rankById = new Map(popularIds.map((id, rank) => [id, rank]));
     return sortBy(

@@ -1,8 +1,7 @@
-import type { BuiltInCategory } from '@app/data/categories';
 import type { Language } from '@app/data/languages';
 import { getSearchKey } from '@app/data/text';
 
-import type { Classification } from './catalogEntries';
+import type { CatalogEntry, Classification } from './catalogEntries';
 import { reduceCompound } from './compounds';
 import { getStem, splitWords } from './grammar';
 import { findEntry, getLexicon, isDescriptor, type Lexicon } from './lexicon';
@@ -16,25 +15,23 @@ import {
 /** Bounds the cost of splitting compounds, which is quadratic in word length. */
 const MAX_CLASSIFIED_LENGTH = 200;
 
-const CLAUSE_SEPARATOR_PATTERN = /, | - |\(/;
-
-/** Their names also qualify other nouns: "apple corer", "chicken wire". */
-const INGREDIENT_CATEGORIES: readonly BuiltInCategory[] = [
-  'produce',
-  'dairy',
-  'meat',
-];
+// Punctuation or an amount ends a clause: "toilet paper 12 rolls".
+const CLAUSE_SEPARATOR_PATTERN = /, | - |\(| (?=\d)/;
 
 /** A catalog name that covers the words from `start` up to, not including, `end`. */
 interface Match {
   start: number;
   end: number;
-  classification: Classification;
+  entry: CatalogEntry;
 }
 
 interface Clause {
   words: string[];
   matches: Match[];
+}
+
+function getWordCount(match: Match): number {
+  return match.end - match.start;
 }
 
 function findLongestMatch(
@@ -51,7 +48,7 @@ function findLongestMatch(
       stemKey,
       lexicon,
     );
-    if (entry) match = { start, end, classification: entry.classification };
+    if (entry) match = { start, end, entry };
     if (!lexicon.partialStemKeys.has(stemKey)) break;
   }
   return match;
@@ -91,17 +88,21 @@ function getMatchesBeforePreposition(
   return matches;
 }
 
+/** True for "chicken" in "chicken wire", but not for "apples" in "apples gala". */
 function isQualifierOfUnknownWord(
   match: Match,
   words: string[],
   lexicon: Lexicon,
 ): boolean {
-  const nextWord = words[match.end];
+  const { pluralEnding, prepositions } = lexicon.grammar;
+  const [word, nextWord] = words.slice(match.start);
+  if (!pluralEnding || !word || !nextWord) return false;
+
   return (
-    nextWord !== undefined &&
-    match.end - match.start === 1 &&
-    INGREDIENT_CATEGORIES.includes(match.classification.category) &&
-    !lexicon.grammar.prepositions.has(nextWord) &&
+    match.entry.isIngredient &&
+    getWordCount(match) === 1 &&
+    !word.endsWith(pluralEnding) &&
+    !prepositions.has(nextWord) &&
     !isDescriptor(nextWord, lexicon)
   );
 }
@@ -111,27 +112,27 @@ function findHeadMatch(clause: Clause, lexicon: Lexicon): Match | undefined {
   const matches = getMatchesBeforePreposition(clause, lexicon);
   if (!lexicon.grammar.isHeadLast) return matches[0];
 
-  // Produce after another product is its flavor: "yogurt strawberry".
-  const nonProduceMatches = matches.filter(
-    match => match.classification.category !== 'produce',
-  );
-  const head = nonProduceMatches.at(-1) ?? matches.at(-1);
+  // An ingredient after another product is its flavor: "crisps sea salt".
+  const head =
+    matches.filter(match => !match.entry.isIngredient).at(-1) ?? matches.at(-1);
   return head && !isQualifierOfUnknownWord(head, clause.words, lexicon)
     ? head
     : undefined;
 }
 
-/** Words of a catalog name are not modifiers: "hot dog buns". */
-function findModifiers(clauses: Clause[], lexicon: Lexicon): Modifier[] {
-  const foundModifiers = clauses.flatMap(({ words, matches }) =>
-    words
-      .filter(
-        (word, index) =>
-          lexicon.modifierByWord.has(word) &&
-          !matches.some(({ start, end }) => start <= index && index < end),
-      )
-      .map(word => lexicon.modifierByWord.get(word)),
+/** Omits the words of longer catalog names: "dog" in "hot dog buns". */
+function getSeparateWords({ words, matches }: Clause): string[] {
+  const phrases = matches.filter(match => getWordCount(match) > 1);
+  return words.filter(
+    (_, index) =>
+      !phrases.some(({ start, end }) => start <= index && index < end),
   );
+}
+
+function findModifiers(clauses: Clause[], lexicon: Lexicon): Modifier[] {
+  const foundModifiers = clauses
+    .flatMap(getSeparateWords)
+    .map(word => lexicon.modifierByWord.get(word));
   return MODIFIERS.filter(modifier => foundModifiers.includes(modifier));
 }
 
@@ -149,6 +150,6 @@ export function classifyProduct(
     .find(match => match !== undefined);
   const modifiers = findModifiers(clauses, lexicon);
   return head
-    ? applyModifiers(head.classification, modifiers)
+    ? applyModifiers(head.entry.classification, modifiers)
     : classifyByModifiers(modifiers);
 }

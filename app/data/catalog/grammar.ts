@@ -6,7 +6,7 @@ import { getSearchKey } from '@app/data/text';
 import { LANGUAGE_DATA, splitList } from './languageData';
 
 const MIN_STEM_LENGTH = 3;
-const MAX_ENDING_LENGTH = 4;
+const MAX_ENDING_LENGTH = 5;
 
 // A number or a run of one script. Search keys have no capitals or katakana.
 const WORD_PATTERN = /[a-z]+|\d+|[а-яґєії]+|[ぁ-ゖー々一-鿿]+/g;
@@ -14,6 +14,9 @@ const UKRAINIAN_APOSTROPHE_PATTERN = /'(?=[єїюя])/g;
 
 export interface Grammar {
   isHeadLast: boolean;
+  hasFreeWordOrder: boolean;
+  /** Set if a separate singular noun can qualify the next word, as in English. */
+  pluralEnding?: string;
   /** `undefined` if the language does not join nouns into one word. */
   minCompoundHeadLength?: number;
   replacementByEnding: Map<string, string>;
@@ -30,6 +33,8 @@ export const getGrammar: (language: Language) => Grammar = memoize(
     const { grammar } = LANGUAGE_DATA[language];
     return {
       isHeadLast: grammar.headPosition === 'last',
+      hasFreeWordOrder: grammar.hasFreeWordOrder ?? false,
+      pluralEnding: grammar.pluralEnding,
       minCompoundHeadLength: grammar.minCompoundHeadLength,
       replacementByEnding: new Map(Object.entries(grammar.endings)),
       prepositions: new Set(splitSearchKeys(grammar.prepositions)),

@@ -24,6 +24,8 @@ import ukNames from './names/uk.json';
 /** The fields are described in docs/catalog.md. Word lists are comma-separated. */
 export interface GrammarFile {
   headPosition: string;
+  hasFreeWordOrder?: boolean;
+  pluralEnding?: string;
   minCompoundHeadLength?: number;
   endings: Record<string, string>;
   prepositions: string;

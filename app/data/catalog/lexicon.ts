@@ -41,18 +41,25 @@ function indexEntries(
   return entryByKey;
 }
 
-/** Lists often omit prepositions: "pasta dientes" for "pasta de dientes". */
-function getShortenedNames(
-  names: CatalogName[],
+function createVariant(
+  name: CatalogName,
+  words: string[],
   grammar: Grammar,
-): CatalogName[] {
-  return names
-    .filter(name => name.words.some(word => grammar.prepositions.has(word)))
-    .map(name => {
-      const words = name.words.filter(word => !grammar.prepositions.has(word));
-      return { ...name, words, stemKey: getStemKey(words, grammar) };
-    })
-    .filter(name => name.words.length > 1);
+): CatalogName {
+  return { ...name, words, stemKey: getStemKey(words, grammar) };
+}
+
+/** "pasta dientes" for "pasta de dientes"; "ser żółty" for "żółty ser". */
+function getVariants(name: CatalogName, grammar: Grammar): CatalogName[] {
+  const words = name.words.filter(word => !grammar.prepositions.has(word));
+  if (words.length < 2) return [];
+
+  if (words.length < name.words.length) {
+    return [createVariant(name, words, grammar)];
+  }
+  return grammar.hasFreeWordOrder && words.length === 2
+    ? [createVariant(name, words.reverse(), grammar)]
+    : [];
 }
 
 function getPartialKeys({ stemKey }: CatalogName): string[] {
@@ -80,7 +87,9 @@ export const getLexicon: (language: Language) => Lexicon = memoize(
   (language: Language) => {
     const grammar = getGrammar(language);
     const fullNames = getCatalogNames(language);
-    const names = fullNames.concat(getShortenedNames(fullNames, grammar));
+    const names = fullNames.concat(
+      fullNames.flatMap(name => getVariants(name, grammar)),
+    );
     const descriptors = splitSearchKeys(
       LANGUAGE_DATA[language].grammar.descriptors,
     );

@@ -51,6 +51,7 @@ export const MODIFIERS: readonly Modifier[] = [
     targetCategory: 'pantry',
     imageId: 'cannedFood',
   },
+  { id: 'ground', sourceCategories: ['produce'], targetCategory: 'condiments' },
   { id: 'dried', sourceCategories: ['produce'], targetCategory: 'pantry' },
   {
     id: 'baby',
@@ -65,6 +66,33 @@ export const MODIFIERS: readonly Modifier[] = [
     ],
     targetCategory: 'baby',
     fallbackImageId: 'baby',
+  },
+  {
+    id: 'bodyCare',
+    sourceCategories: ['produce', 'dairy', 'pantry', 'condiments', 'household'],
+    targetCategory: 'personalCare',
+    imageId: 'lotion',
+    fallbackImageId: 'lotion',
+  },
+  {
+    id: 'cleaning',
+    sourceCategories: [
+      'produce',
+      'dairy',
+      'pantry',
+      'condiments',
+      'personalCare',
+    ],
+    targetCategory: 'household',
+    imageId: 'bubbles',
+    fallbackImageId: 'bubbles',
+  },
+  // An animal's name or adjective identifies a cut that the catalog lacks.
+  {
+    id: 'meat',
+    sourceCategories: [],
+    targetCategory: 'meat',
+    fallbackImageId: 'meat',
   },
 ];
 
@@ -87,7 +115,7 @@ export function applyModifiers(
 export function classifyByModifiers(
   modifiers: Modifier[],
 ): Classification | undefined {
-  const [modifier] = modifiers;
+  const modifier = modifiers.find(({ fallbackImageId }) => fallbackImageId);
   if (!modifier?.fallbackImageId) return undefined;
 
   return {
