@@ -1,11 +1,13 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import cloneDeep from 'lodash-es/cloneDeep';
+import { v4 as createId } from 'uuid';
 
 import { derivePackageSize } from '@app/data/packageSize';
 import { getPriceUnit } from '@app/data/units';
 import { cacheLookupResult } from '@app/redux/lookupCacheSlice';
 import { continueOperation, undoOperation } from '@app/redux/rootReducer';
 import { operations } from '@app/redux/userDataSlice';
+import { planCsv } from '@test/fixtures/csvImport';
 
 import type { OperationInput } from './operationInput';
 
@@ -148,6 +150,11 @@ export const actionFactories = {
     }),
   replaceUserData: ({ backup }) =>
     operations.replaceUserData(cloneDeep(backup)),
+  importPrices: ({ userData, date, name, price, barcode, flag }) => {
+    const text = `date,product,store,price,barcode\n${date},${name},Market,${price},${barcode}`;
+    const { plan } = planCsv(text, { userData, createId });
+    return plan && operations.importPrices({ plan, isPurchases: flag });
+  },
   undoOperation: () => undoOperation(),
   cacheLookupResult: ({ barcode, flag }) =>
     cacheLookupResult({
