@@ -148,6 +148,12 @@ describe('skipped rows', () => {
     });
   });
 
+  it('names the total as missing in a file without a price column', () => {
+    const { plan } = planCsv('Date,Product,Store,Total\n2026-04-25,Milk,,');
+
+    expect(plan.skippedRows).toMatchObject([{ column: 'total' }]);
+  });
+
   it('counts titles, empty rows and line breaks in cells in the line number', () => {
     const text = `Title\n${HEADER}\n\n2026-04-25,"Oat\nmilk",,1\nsoon,Tea,,1`;
 

@@ -189,8 +189,10 @@ function readPrices(
     const input = { kind: 'unitPrice', value: unitPrice } as const;
     return resolvePriceInput(input, amount, context.currency);
   }
-  if (totalPrice === undefined)
-    throw new CellError('price', { code: 'missingValue' });
+  if (totalPrice === undefined) {
+    const column = 'price' in context.header.columnIndexes ? 'price' : 'total';
+    throw new CellError(column, { code: 'missingValue' });
+  }
 
   const hasQuantity = getCell(cells, 'quantity', context.header) !== '';
   if (!hasQuantity && !isCountUnit(amount.unit))
