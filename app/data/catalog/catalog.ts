@@ -55,7 +55,7 @@ function findMatchingNames(
   ].flat();
 }
 
-/** Each entry appears once, under its name that matches `query` best. */
+/** Each entry appears once, named by a synonym only if its display name does not match. */
 export function searchCatalog(
   query: string,
   language: Language,
@@ -63,9 +63,18 @@ export function searchCatalog(
   const queryKey = getSearchKey(query);
   if (queryKey === '') return [];
 
-  return uniqBy(findMatchingNames(queryKey, language), name => name.entry)
+  const matches = findMatchingNames(queryKey, language);
+  const displayNameMatches = new Set(
+    matches.filter(isDisplayName).map(name => name.entry),
+  );
+  return uniqBy(matches, name => name.entry)
     .slice(0, MAX_RESULT_COUNT)
-    .map(name => createCatalogProduct(name.entry, name.text));
+    .map(({ entry, text }) =>
+      createCatalogProduct(
+        entry,
+        displayNameMatches.has(entry) ? entry.displayName : text,
+      ),
+    );
 }
 
 /** Most commonly bought first. */

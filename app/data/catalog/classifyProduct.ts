@@ -1,10 +1,9 @@
 import type { Language } from '@app/data/languages';
 import { getSearchKey } from '@app/data/text';
 
-import type { CatalogEntry, Classification } from './catalogEntries';
-import { reduceCompound } from './compounds';
-import { getStem, splitWords } from './grammar';
-import { findEntry, getLexicon, isDescriptor, type Lexicon } from './lexicon';
+import type { Classification } from './catalogEntries';
+import { type Clause, getWordCount, type Match, parseClauses } from './clauses';
+import { getLexicon, isDescriptor, type Lexicon } from './lexicon';
 import {
   applyModifiers,
   classifyByModifiers,
@@ -14,63 +13,6 @@ import {
 
 /** Bounds the cost of splitting compounds, which is quadratic in word length. */
 const MAX_CLASSIFIED_LENGTH = 200;
-
-// Punctuation or an amount ends a clause: "toilet paper 12 rolls".
-const CLAUSE_SEPARATOR_PATTERN = /, | - |\(| (?=\d)/;
-
-/** A catalog name that covers the words from `start` up to, not including, `end`. */
-interface Match {
-  start: number;
-  end: number;
-  entry: CatalogEntry;
-}
-
-interface Clause {
-  words: string[];
-  matches: Match[];
-}
-
-function getWordCount(match: Match): number {
-  return match.end - match.start;
-}
-
-function findLongestMatch(
-  words: string[],
-  stems: string[],
-  start: number,
-  lexicon: Lexicon,
-): Match | undefined {
-  let match: Match | undefined;
-  for (let end = start + 1; end <= words.length; end++) {
-    const stemKey = stems.slice(start, end).join(' ');
-    const entry = findEntry(
-      words.slice(start, end).join(' '),
-      stemKey,
-      lexicon,
-    );
-    if (entry) match = { start, end, entry };
-    if (!lexicon.partialStemKeys.has(stemKey)) break;
-  }
-  return match;
-}
-
-/** In word order, without the matches that lie inside a longer one. */
-function findMatches(words: string[], lexicon: Lexicon): Match[] {
-  const stems = words.map(word => getStem(word, lexicon.grammar));
-  const matches: Match[] = [];
-  for (let start = 0; start < words.length; start++) {
-    const match = findLongestMatch(words, stems, start, lexicon);
-    if (match && match.end > (matches.at(-1)?.end ?? 0)) matches.push(match);
-  }
-  return matches;
-}
-
-function parseClause(searchKey: string, lexicon: Lexicon): Clause {
-  const words = splitWords(searchKey, lexicon.grammar).flatMap(word =>
-    reduceCompound(word, lexicon),
-  );
-  return { words, matches: findMatches(words, lexicon) };
-}
 
 /** Keeps "tuna" of "tuna in olive oil", and "pommes" of "2 kg de pommes". */
 function getMatchesBeforePreposition(
@@ -110,7 +52,13 @@ function isQualifierOfUnknownWord(
 /** The head is the noun that says what the product is: "juice" in "apple juice". */
 function findHeadMatch(clause: Clause, lexicon: Lexicon): Match | undefined {
   const matches = getMatchesBeforePreposition(clause, lexicon);
-  if (!lexicon.grammar.isHeadLast) return matches[0];
+  if (!lexicon.grammar.isHeadLast) {
+    // A name that is also a descriptor yields: "tacos" in "tacos de jamón".
+    const isSpecific = (match: Match) =>
+      getWordCount(match) > 1 ||
+      !lexicon.descriptors.has(clause.words[match.start] ?? '');
+    return matches.find(isSpecific) ?? matches[0];
+  }
 
   // An ingredient after another product is its flavor: "crisps sea salt".
   const head =
@@ -142,9 +90,8 @@ export function classifyProduct(
   language: Language,
 ): Classification | undefined {
   const lexicon = getLexicon(language);
-  const clauses = getSearchKey(name.slice(0, MAX_CLASSIFIED_LENGTH))
-    .split(CLAUSE_SEPARATOR_PATTERN)
-    .map(clauseKey => parseClause(clauseKey, lexicon));
+  const searchKey = getSearchKey(name.slice(0, MAX_CLASSIFIED_LENGTH));
+  const clauses = parseClauses(searchKey, lexicon);
   const head = clauses
     .map(clause => findHeadMatch(clause, lexicon))
     .find(match => match !== undefined);

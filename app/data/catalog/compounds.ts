@@ -1,5 +1,7 @@
+import range from 'lodash-es/range';
+
 import { getStem } from './grammar';
-import { isCatalogWord, isDescriptor, type Lexicon } from './lexicon';
+import { isDescriptor, type Lexicon } from './lexicon';
 
 const KANJI_PATTERN = /[一-鿿]/;
 
@@ -12,22 +14,35 @@ function isKnownWord(word: string, lexicon: Lexicon): boolean {
   );
 }
 
+/** A first part can be a bare stem: "Erdbeer" of "Erdbeere". */
+function isKnownFirstPart(firstPart: string, lexicon: Lexicon): boolean {
+  return (
+    lexicon.entryByStemKey.has(firstPart) || isKnownWord(firstPart, lexicon)
+  );
+}
+
 /**
- * Short parts match by coincidence ("Ausw-eis", "P-reis", "フライ-パン"), so
- * they need a known first part ("Erdbeer-eis") or a kanji at the boundary.
+ * The head is the known word that ends the compound. A known first part decides
+ * ("Erdbeer-eis", not "Erdbee-reis"); otherwise the longest head does. Short
+ * parts match by coincidence ("Ausw-eis", "P-reis"), unless they are kanji.
  */
-function isPlausibleSplit(
-  firstPart: string,
-  head: string,
+function findHeadIndex(
+  word: string,
   minHeadLength: number,
   lexicon: Lexicon,
-): boolean {
-  const hasLongParts =
-    head.length >= minHeadLength && firstPart.length >= minHeadLength - 1;
+): number | undefined {
+  const indexes = range(1, word.length, 1).filter(index =>
+    isKnownWord(word.slice(index), lexicon),
+  );
+  const hasKnownFirstPart = (index: number) =>
+    isKnownFirstPart(word.slice(0, index), lexicon);
+  const hasLongParts = (index: number) =>
+    index >= minHeadLength - 1 && word.length - index >= minHeadLength;
+  const hasKanjiBoundary = (index: number) =>
+    KANJI_PATTERN.test(word.slice(index - 1));
   return (
-    hasLongParts ||
-    isKnownWord(firstPart, lexicon) ||
-    KANJI_PATTERN.test(firstPart.slice(-1) + head)
+    indexes.find(hasKnownFirstPart) ??
+    indexes.find(index => hasLongParts(index) || hasKanjiBoundary(index))
   );
 }
 
@@ -38,7 +53,8 @@ function isPlausibleSplit(
  */
 export function reduceCompound(word: string, lexicon: Lexicon): string[] {
   const minHeadLength = lexicon.grammar.minCompoundHeadLength;
-  if (minHeadLength === undefined || isKnownWord(word, lexicon)) return [word];
+  if (minHeadLength === undefined) return [word];
+  if (lexicon.nameWords.has(word) || isKnownWord(word, lexicon)) return [word];
 
   const modifierPrefix = lexicon.modifierPrefixes.find(prefix =>
     word.startsWith(prefix),
@@ -48,16 +64,11 @@ export function reduceCompound(word: string, lexicon: Lexicon): string[] {
     return [modifierPrefix, ...reduceCompound(remainder, lexicon)];
   }
 
-  for (let index = 1; index < word.length; index++) {
-    const head = word.slice(index);
-    if (!isKnownWord(head, lexicon)) continue;
+  const headIndex = findHeadIndex(word, minHeadLength, lexicon);
+  if (headIndex === undefined) return [word];
 
-    const firstPart = word.slice(0, index);
-    if (!isPlausibleSplit(firstPart, head, minHeadLength, lexicon)) continue;
-
-    return isCatalogWord(head, lexicon) && !isDescriptor(head, lexicon)
-      ? [head]
-      : [...reduceCompound(firstPart, lexicon), head];
-  }
-  return [word];
+  const head = word.slice(headIndex);
+  return isDescriptor(head, lexicon)
+    ? [...reduceCompound(word.slice(0, headIndex), lexicon), head]
+    : [head];
 }

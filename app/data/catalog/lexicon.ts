@@ -17,10 +17,12 @@ import { type Modifier, MODIFIERS } from './modifiers';
 /** The lookup tables that classify names in one language. */
 export interface Lexicon {
   grammar: Grammar;
+  /** Keys have no spaces, so "tooth paste" equals "toothpaste". */
   entryByPhrase: Map<string, CatalogEntry>;
   entryByStemKey: Map<string, CatalogEntry>;
   /** The leading words of each longer stem key: "extra", "extra virgin"... */
   partialStemKeys: Set<string>;
+  nameWords: Set<string>;
   descriptors: Set<string>;
   descriptorStems: Set<string>;
   modifierByWord: Map<string, Modifier>;
@@ -95,9 +97,10 @@ export const getLexicon: (language: Language) => Lexicon = memoize(
     );
     return {
       grammar,
-      entryByPhrase: indexEntries(names, name => name.words.join(' ')),
+      entryByPhrase: indexEntries(names, name => name.words.join('')),
       entryByStemKey: indexEntries(names, name => name.stemKey),
       partialStemKeys: new Set(names.flatMap(getPartialKeys)),
+      nameWords: new Set(fullNames.flatMap(name => name.words)),
       descriptors: new Set(descriptors),
       descriptorStems: new Set(descriptors.map(word => getStem(word, grammar))),
       ...indexModifiers(language),
@@ -114,16 +117,13 @@ export function isDescriptor(word: string, lexicon: Lexicon): boolean {
   );
 }
 
-export function isCatalogWord(word: string, lexicon: Lexicon): boolean {
-  return lexicon.entryByStemKey.has(getStem(word, lexicon.grammar));
-}
-
-/** `phrase` and `stemKey` are the same words, as written and as stems. */
+/** `stemKey` is the stem key of `words`. */
 export function findEntry(
-  phrase: string,
+  words: string[],
   stemKey: string,
   lexicon: Lexicon,
 ): CatalogEntry | undefined {
+  const phrase = words.join('');
   // Spelling separates words with one stem: "pesca" (peach) and "pesce" (fish).
   const exactEntry = lexicon.entryByPhrase.get(phrase);
   if (exactEntry) return exactEntry;
