@@ -6,6 +6,7 @@ module.exports = {
     [
       'module-resolver',
       {
+        extensions: ['.ts', '.tsx', '.js', '.json'],
         alias: {
           '@app': path.join(__dirname, 'app'),
           '@test': path.join(__dirname, 'test'),

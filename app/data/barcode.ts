@@ -115,3 +115,15 @@ export function formatBarcode(gtin: string): string {
   const shortCodes = [gtin.slice(-8), gtin.slice(-12)];
   return shortCodes.find(code => parseBarcode(code)?.gtin === gtin) ?? gtin;
 }
+
+/** Of the two readings of 8 typed digits, one that a product has wins. */
+export function parseTypedBarcode(
+  products: readonly BarcodedProduct[],
+  text: string,
+): Barcode | undefined {
+  const candidates = parseCandidates(text);
+  return (
+    candidates.find(({ gtin }) => findProductByBarcode(products, gtin)) ??
+    candidates[0]
+  );
+}

@@ -27,3 +27,7 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   // Date.parse reads both as UTC midnight, so daylight saving has no effect.
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
+
+export function getDayOfMonth(localDate: string): number {
+  return Number(localDate.slice(8));
+}

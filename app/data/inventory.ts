@@ -1,15 +1,23 @@
 import { countDaysBetween } from './dates';
 import { addDecimals, subtractDecimals } from './decimal';
 import type { InventoryItem, Product } from './entities';
+import { getDefaultLocation } from './locations';
+import type { ProductCandidate } from './products';
 import {
   type Amount,
   convertQuantity,
+  getDefaultAmount,
   getPriceUnit,
   getQuantityStep,
   type Unit,
 } from './units';
 
 const EXPIRY_WARNING_DAYS = 3;
+
+export type InventoryFields = Pick<
+  InventoryItem,
+  'quantity' | 'unit' | 'location' | 'expiryDate'
+>;
 
 /** An inventory item with its product. */
 export interface StockRow {
@@ -87,4 +95,46 @@ export function getCarriedExpiryDate(
 ): string | undefined {
   const hasPassed = item.expiryDate !== undefined && item.expiryDate < today;
   return item.quantity === 0 && hasPassed ? undefined : item.expiryDate;
+}
+
+export function canStockInUnit(product: ProductCandidate, unit: Unit): boolean {
+  const isConvertible =
+    convertQuantity(
+      { quantity: 1, unit },
+      product.defaultUnit,
+      product.packageSize,
+    ) !== undefined;
+  return isConvertible || !hasUnitDependentFields(product);
+}
+
+/** Whether a new `defaultUnit` would change the meaning of another field. */
+export function hasUnitDependentFields({
+  lowStockThreshold,
+  targetPrice,
+}: ProductCandidate): boolean {
+  return lowStockThreshold !== undefined || targetPrice !== undefined;
+}
+
+/** The fields after adding `amount`. An amount that cannot convert is left for the user to enter. */
+export function suggestInventoryFields(
+  product: ProductCandidate,
+  stock: InventoryItem | undefined,
+  amount: Amount,
+  today: string,
+): InventoryFields {
+  if (!stock) {
+    const stockAmount = canStockInUnit(product, amount.unit)
+      ? amount
+      : getDefaultAmount(product.defaultUnit);
+    return { ...stockAmount, location: getDefaultLocation(product.category) };
+  }
+
+  const addedQuantity =
+    convertQuantity(amount, stock.unit, product.packageSize) ?? 0;
+  return {
+    quantity: addDecimals(stock.quantity, addedQuantity),
+    unit: stock.unit,
+    location: stock.location,
+    expiryDate: getCarriedExpiryDate(stock, today),
+  };
 }

@@ -3,6 +3,8 @@ export const COUNT_LIMITS = {
   products: 10_000,
   lists: 200,
   itemsPerList: 2_000,
+  /** Keeps a list's stored value below Android's 2 MB read limit. */
+  noteCharactersPerList: 200_000,
   priceRecords: 200_000,
   priceRecordsPerMonth: 5_000,
 } as const;
@@ -18,6 +20,7 @@ export const LENGTH_LIMITS = {
   category: 40,
   location: 40,
   note: 500,
+  pastedText: 100_000,
 } as const;
 
 /** Exclusive upper bound. */

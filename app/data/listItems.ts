@@ -62,3 +62,7 @@ export function isCheckedBefore(item: ListItem, localDate: string): boolean {
     toLocalDate(new Date(item.checkedAt)) < localDate
   );
 }
+
+export function countNoteCharacters(items: readonly ListItem[]): number {
+  return items.reduce((count, item) => count + (item.note?.length ?? 0), 0);
+}

@@ -7,11 +7,10 @@ export const BUILT_IN_LOCATIONS = [
 
 export const DEFAULT_LOCATION = 'pantry';
 
-type BuiltInLocation = (typeof BUILT_IN_LOCATIONS)[number];
+export type BuiltInLocation = (typeof BUILT_IN_LOCATIONS)[number];
 
 const LOCATION_BY_CATEGORY = new Map<string | undefined, BuiltInLocation>([
   ['dairy', 'fridge'],
-  ['meat', 'fridge'],
   ['frozen', 'freezer'],
   ['personalCare', 'bathroom'],
 ]);

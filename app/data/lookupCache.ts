@@ -5,6 +5,10 @@ export interface LookupResult {
   category?: string;
 }
 
+export interface LookupOutcome extends Omit<LookupResult, 'found'> {
+  status: 'found' | 'notFound' | 'failed' | 'disabled' | 'skipped';
+}
+
 export interface LookupCacheEntry {
   /** 13-digit GTIN. */
   barcode: string;

@@ -52,6 +52,14 @@ export function findProductByName(
   return indexProductsByName(products).get(getNameKey(name));
 }
 
+/** The saved product that `candidate` stands for, if there is one. */
+export function findCandidateProduct(
+  products: Record<string, Product>,
+  { id, name }: ProductCandidate,
+): Product | undefined {
+  return id ? products[id] : findProductByName(products, name);
+}
+
 /** The pinned products, then the most used of the others. */
 export function getQuickPicks(products: readonly Product[]): Product[] {
   const pinnedProducts = products.filter(product => product.pinned);

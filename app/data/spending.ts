@@ -2,7 +2,7 @@ import Big from 'big.js';
 import groupBy from 'lodash-es/groupBy';
 import orderBy from 'lodash-es/orderBy';
 
-import { getMonth, shiftMonth } from './dates';
+import { getDayOfMonth, getMonth, shiftMonth } from './dates';
 import { roundMoney, sumMoney } from './decimal';
 import type { Purchase } from './entities';
 import { listMonths, type MonthlyTable } from './monthlyTable';
@@ -56,10 +56,6 @@ export function groupSpending(
     }))
     .filter(({ total }) => total > 0);
   return orderBy(groups, 'total', 'desc');
-}
-
-function getDayOfMonth(localDate: string): number {
-  return Number(localDate.slice(8));
 }
 
 /** Recent months with spending, without a first month whose record starts late. */

@@ -34,3 +34,11 @@ export function sortByName<Item extends { name: string }>(
     collator.compare(first.name, second.name),
   );
 }
+
+/** Cuts `text` to `maxLength` UTF-16 code units without splitting a character. */
+export function truncateText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\uD800-\uDBFF]$/, '')
+    .trim();
+}

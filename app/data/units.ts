@@ -57,7 +57,7 @@ export function getDefaultAmount(unit: Unit): Amount {
   return { quantity: Math.max(1, getQuantityStep(unit)), unit };
 }
 
-export function isCountUnit(unit: Unit): boolean {
+export function isCountUnit(unit: Unit): unit is 'pcs' | 'pack' {
   return unit === 'pcs' || unit === 'pack';
 }
 
@@ -117,4 +117,14 @@ export function mergeAmounts(
   return secondUnitSize.gt(1)
     ? { quantity: roundQuantity(sum.div(secondUnitSize)), unit: second.unit }
     : { quantity: roundQuantity(sum), unit: first.unit };
+}
+
+/** One package expressed in `unit`, else the default amount of `unit`. */
+export function getPackageAmount(unit: Unit, packageSize?: Amount): Amount {
+  const quantity = convertQuantity(
+    { quantity: 1, unit: 'pack' },
+    unit,
+    packageSize,
+  );
+  return quantity ? { quantity, unit } : getDefaultAmount(unit);
 }

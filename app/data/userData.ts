@@ -1,3 +1,5 @@
+import isEmpty from 'lodash-es/isEmpty';
+
 import type { UserData } from './entities';
 
 export function createEmptyUserData(currency: string): UserData {
@@ -20,4 +22,12 @@ export function createEmptyUserData(currency: string): UserData {
       customLocations: [],
     },
   };
+}
+
+export function isUserDataEmpty({
+  lists,
+  products,
+  stores,
+}: UserData): boolean {
+  return [lists, products, stores].every(isEmpty);
 }

@@ -1,3 +1,4 @@
+import { countNoteCharacters } from '@app/data/listItems';
 import type { UserData } from '@app/data/entities';
 import { COUNT_LIMITS } from '@app/data/limits';
 import { countRecords } from '@app/data/monthlyTable';
@@ -30,6 +31,10 @@ export function findExceededLimit(
     checkCountLimit('products', Object.keys(products).length) ??
     checkCountLimit('lists', Object.keys(lists).length) ??
     checkCountLimit('itemsPerList', getMaxLength(listItems)) ??
+    checkCountLimit(
+      'noteCharactersPerList',
+      Math.max(...Object.values(listItems).map(countNoteCharacters)),
+    ) ??
     checkCountLimit('priceRecords', countRecords(priceRecords)) ??
     checkCountLimit('priceRecordsPerMonth', getMaxLength(priceRecords))
   );

@@ -108,6 +108,7 @@ describe('skipped rows', () => {
     ['date', '', { code: 'missingValue' }],
     ['date', '2026-02-30', { code: 'invalidDate' }],
     ['date', '2027-03-16', { code: 'futureDate' }],
+    ['date', '2001-03-16', { code: 'oldDate', limit: 25 }],
     ['product', '', { code: 'missingValue' }],
     ['product', 'x'.repeat(81), { code: 'textTooLong', limit: 80 }],
     ['store', 'x'.repeat(51), { code: 'textTooLong', limit: 50 }],

@@ -1,4 +1,5 @@
 import { parseBarcode } from '@app/data/barcode';
+import { countDaysBetween } from '@app/data/dates';
 import { cleanText } from '@app/data/itemText/cleanText';
 import { parseUnitWord } from '@app/data/itemText/unitWords';
 import { LENGTH_LIMITS } from '@app/data/limits';
@@ -21,9 +22,12 @@ import {
 } from './csvNumbers';
 import { unescapeFormula } from './csvText';
 
+/** Each month adds two storage keys, and Android 11 writes at most 999 at once. */
+const MAX_AGE_YEARS = 25;
+
 export type SkipReason =
   | NumberError
-  | { code: 'textTooLong'; limit: number }
+  | { code: 'textTooLong' | 'oldDate'; limit: number }
   | {
       code:
         | 'malformedQuotes'
@@ -99,6 +103,9 @@ function readDate(cells: string[], context: RowContext): string {
   const date = selectDate(readings, context.dateOrder);
   if (!date) throw new CellError('date', { code: 'invalidDate' });
   if (date > context.today) throw new CellError('date', { code: 'futureDate' });
+  if (countDaysBetween(date, context.today) > MAX_AGE_YEARS * 365.25) {
+    throw new CellError('date', { code: 'oldDate', limit: MAX_AGE_YEARS });
+  }
   return date;
 }
 

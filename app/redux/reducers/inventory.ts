@@ -1,6 +1,9 @@
 import { v4 as createId } from 'uuid';
 
-import type { InventoryItem } from '@app/data/entities';
+import {
+  hasUnitDependentFields,
+  type InventoryFields,
+} from '@app/data/inventory';
 import { assertQuantityWithinLimit } from '@app/data/limits';
 import type { ProductCandidate } from '@app/data/products';
 import { type Amount, convertQuantity } from '@app/data/units';
@@ -8,16 +11,8 @@ import { type Amount, convertQuantity } from '@app/data/units';
 import { defineOperation, getTimestamp } from './defineOperation';
 import { addStock, changeStock } from './tables/inventoryTable';
 import { replaceListItem } from './tables/listItemTable';
-import {
-  createProductResolver,
-  hasUnitDependentFields,
-} from './tables/productTable';
+import { createProductResolver } from './tables/productTable';
 import { readDraft } from './tables/readDraft';
-
-type InventoryFields = Pick<
-  InventoryItem,
-  'quantity' | 'unit' | 'location' | 'expiryDate'
->;
 
 const saveInventoryItem = defineOperation(
   (input: { candidate: ProductCandidate; fields: InventoryFields }) => ({

@@ -1,6 +1,7 @@
 import { v4 as createId } from 'uuid';
 
-import type { ListItem, UserData } from '@app/data/entities';
+import type { ListItem, Product, UserData } from '@app/data/entities';
+import { hasUnitDependentFields } from '@app/data/inventory';
 import {
   assertNoteWithinLimit,
   assertQuantityWithinLimit,
@@ -23,10 +24,7 @@ import {
 } from './tables/listItemTable';
 import { markListUpdated } from './tables/listTable';
 import { replaceRecord } from './tables/monthlyRecords';
-import {
-  createProductResolver,
-  hasUnitDependentFields,
-} from './tables/productTable';
+import { createProductResolver } from './tables/productTable';
 import {
   detachPriceRecords,
   findPurchase,
@@ -109,8 +107,12 @@ const updateListItem = defineOperation(
     note: string | undefined;
     /** Makes the unit the product's default, as on the product's first use. */
     isFirstUse?: boolean;
+    productChanges?: Pick<Product, 'targetPrice'>;
   }) => ({ ...input, timestamp: getTimestamp() }),
-  (userData, { itemKey, amount, note, isFirstUse, timestamp }) => {
+  (
+    userData,
+    { itemKey, amount, note, isFirstUse, productChanges, timestamp },
+  ) => {
     const item = findListItem(userData, itemKey);
     if (!item) return;
 
@@ -128,10 +130,11 @@ const updateListItem = defineOperation(
     markListUpdated(userData, item.listId, timestamp);
 
     const product = userData.products[item.productId];
-    if (!product || !isFirstUse) return;
+    if (!product) return;
+    Object.assign(product, productChanges);
     const isDefaultUnitInUse =
       hasUnitDependentFields(product) || product.id in userData.inventory;
-    if (!isDefaultUnitInUse) product.defaultUnit = unit;
+    if (isFirstUse && !isDefaultUnitInUse) product.defaultUnit = unit;
   },
 );
 

@@ -3,7 +3,11 @@ import maxBy from 'lodash-es/maxBy';
 import sortBy from 'lodash-es/sortBy';
 
 import type { ListItem, ShoppingList } from '@app/data/entities';
-import { buildListRow, summarizeList } from '@app/data/listTotals';
+import {
+  buildListRow,
+  type ListRow,
+  summarizeList,
+} from '@app/data/listTotals';
 import { getHistory } from '@app/data/monthlyTable';
 
 import type { RootState } from '../rootReducer';
@@ -77,3 +81,19 @@ export const selectListedProductIds = createSelector(
         .map(item => item.productId),
     ),
 );
+
+export function selectListsWithProduct(
+  state: RootState,
+  productId: string,
+): ShoppingList[] {
+  return selectLists(state).filter(list =>
+    selectListItems(state, list.id).some(item => item.productId === productId),
+  );
+}
+
+export function selectListRow(
+  state: RootState,
+  { id, listId }: ListItem,
+): ListRow | undefined {
+  return selectListRows(state, listId).find(row => row.item.id === id);
+}

@@ -9,7 +9,7 @@ import type { RootState } from '../rootReducer';
 import { selectListedProductIds } from './lists';
 import { selectProductTable, selectPurchaseTable } from './tables';
 
-const BUY_AGAIN_COUNT = 12;
+const BUY_AGAIN_COUNT = 20;
 
 export const selectProducts = createSelector([selectProductTable], products =>
   Object.values(products),

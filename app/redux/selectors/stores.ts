@@ -16,7 +16,11 @@ import type { RootState } from '../rootReducer';
 import { getStorePrices, selectPriceIndex } from './history';
 import { selectList, selectListRows } from './lists';
 import { selectProducts } from './products';
-import { selectCurrency, selectStoreTable } from './tables';
+import {
+  selectCurrency,
+  selectPriceRecordTable,
+  selectStoreTable,
+} from './tables';
 
 export function selectStore(
   state: RootState,
@@ -40,6 +44,15 @@ export const selectSortedStores = createSelector(
   [selectActiveStores, (_state: RootState, locale: string) => locale],
   (stores, locale) => sortByName(stores, locale),
 );
+
+export function selectStorePriceCount(
+  state: RootState,
+  storeId: string,
+): number {
+  return Object.values(selectPriceRecordTable(state))
+    .flat()
+    .filter(record => record.storeId === storeId).length;
+}
 
 /** The number of products that each store is cheapest for, by store id. */
 export const selectCheapestProductCounts = createSelector(

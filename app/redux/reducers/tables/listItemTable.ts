@@ -1,6 +1,6 @@
 import type { ListItem, UserData } from '@app/data/entities';
 import { assertCountWithinLimit } from '@app/data/limits';
-import { addOrMergeItem } from '@app/data/listItems';
+import { addOrMergeItem, countNoteCharacters } from '@app/data/listItems';
 
 import { readDraft } from './readDraft';
 
@@ -21,10 +21,21 @@ export function findListItem(
   return getListItems(userData, listId).find(item => item.id === id);
 }
 
+function saveListItems(
+  userData: UserData,
+  listId: string,
+  items: ListItem[],
+): void {
+  assertCountWithinLimit('itemsPerList', items.length);
+  assertCountWithinLimit('noteCharactersPerList', countNoteCharacters(items));
+  userData.listItems[listId] = items;
+}
+
 export function replaceListItem(userData: UserData, item: ListItem): void {
-  userData.listItems[item.listId] = getListItems(userData, item.listId).map(
-    existing => (existing.id === item.id ? item : existing),
+  const items = getListItems(userData, item.listId).map(existing =>
+    existing.id === item.id ? item : existing,
   );
+  saveListItems(userData, item.listId, items);
 }
 
 /** Returns the removed items. */
@@ -49,8 +60,7 @@ export function insertListItem(userData: UserData, item: ListItem): void {
     item,
     product,
   );
-  assertCountWithinLimit('itemsPerList', items.length);
-  userData.listItems[item.listId] = items;
+  saveListItems(userData, item.listId, items);
 }
 
 export function moveUncheckedItems(

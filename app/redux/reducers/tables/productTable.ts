@@ -24,13 +24,6 @@ export function findBarcodeOwners(
   );
 }
 
-/** Whether a new `defaultUnit` would change the meaning of a field of `product`. */
-export function hasUnitDependentFields(product: Product): boolean {
-  return (
-    product.targetPrice !== undefined || product.lowStockThreshold !== undefined
-  );
-}
-
 /**
  * The resolver returns a candidate's mutable product: found by id, barcode or
  * name, or created. One resolver serves all candidates of an operation.

@@ -1,0 +1,134 @@
+import uniqBy from 'lodash-es/uniqBy';
+
+import {
+  type CatalogProduct,
+  getCommonCatalogProducts,
+  searchCatalog,
+} from './catalog/catalog';
+import { classifyProduct } from './catalog/classifyProduct';
+import { isBuiltInCategory } from './categories';
+import type { Product } from './entities';
+import type { Language } from './languages';
+import type { LookupOutcome } from './lookupCache';
+import {
+  findProductByName,
+  getQuickPicks,
+  type ProductCandidate,
+  QUICK_PICK_COUNT,
+} from './products';
+import { searchProducts } from './productSearch';
+import { getNameKey } from './text';
+import { type Amount, getDefaultAmount, isCountUnit, type Unit } from './units';
+
+const MAX_SAVED_RESULT_COUNT = 12;
+const MAX_CATALOG_RESULT_COUNT = 6;
+
+type ProductTable = Record<string, Product>;
+
+export interface CandidateSearch {
+  /** The user's products, then catalog entries. */
+  results: ProductCandidate[];
+  /** The result that has exactly the searched name, else a new product with it. */
+  typedCandidate: ProductCandidate;
+  hasExactMatch: boolean;
+}
+
+/** Omits the catalog id, because a candidate's `id` marks a saved product. */
+function getUnsavedCandidates(
+  entries: CatalogProduct[],
+  products: ProductTable,
+): ProductCandidate[] {
+  return entries
+    .filter(entry => !findProductByName(products, entry.name))
+    .map(({ name, category, imageId, defaultUnit }) => ({
+      name,
+      category,
+      imageId,
+      defaultUnit,
+    }));
+}
+
+export function createCandidate(
+  name: string,
+  language: Language,
+): ProductCandidate {
+  return { name, defaultUnit: 'pcs', ...classifyProduct(name, language) };
+}
+
+export function searchCandidates(
+  products: ProductTable,
+  name: string,
+  language: Language,
+): CandidateSearch {
+  const savedResults = searchProducts(Object.values(products), name).slice(
+    0,
+    MAX_SAVED_RESULT_COUNT,
+  );
+  const catalogEntries = uniqBy(
+    searchCatalog(name, language).slice(0, MAX_CATALOG_RESULT_COUNT),
+    'name',
+  );
+  const catalogResults = getUnsavedCandidates(catalogEntries, products);
+
+  const savedMatch = findProductByName(products, name);
+  const exactMatch =
+    savedMatch ??
+    catalogResults.find(result => getNameKey(result.name) === getNameKey(name));
+  return {
+    results: [
+      ...new Set([
+        ...(savedMatch ? [savedMatch] : []),
+        ...savedResults,
+        ...catalogResults,
+      ]),
+    ],
+    typedCandidate: exactMatch ?? createCandidate(name, language),
+    hasExactMatch: exactMatch !== undefined,
+  };
+}
+
+/** Common catalog entries fill the grid until the user's own products do. */
+export function getQuickPickCandidates(
+  products: ProductTable,
+  language: Language,
+): ProductCandidate[] {
+  const quickPicks = getQuickPicks(Object.values(products));
+  const freeSlotCount = QUICK_PICK_COUNT - quickPicks.length;
+  if (freeSlotCount <= 0) return quickPicks;
+
+  const commonCandidates = getUnsavedCandidates(
+    getCommonCatalogProducts(language),
+    products,
+  );
+  return [...quickPicks, ...commonCandidates.slice(0, freeSlotCount)];
+}
+
+/** A number without a unit counts pieces of what is weighed: "6 apples" is not 6 kg. */
+export function completeAmount(
+  { quantity, unit }: Partial<Amount>,
+  usualUnit: Unit,
+): Amount {
+  if (quantity === undefined) return getDefaultAmount(unit ?? usualUnit);
+
+  const isCounted =
+    isCountUnit(usualUnit) || usualUnit === 'l' || usualUnit === 'gal';
+  return { quantity, unit: unit ?? (isCounted ? usualUnit : 'pcs') };
+}
+
+/** A built-in looked-up category wins over the name's, which wins over any other. */
+export function createLookupCandidate(
+  { status, name = '', brand, category }: LookupOutcome,
+  language: Language,
+): ProductCandidate {
+  const classification = classifyProduct(name, language);
+  return {
+    name,
+    brand,
+    category: isBuiltInCategory(category)
+      ? category
+      : (classification?.category ?? category),
+    imageId: classification?.imageId,
+    defaultUnit: 'pcs',
+    source: status === 'found' ? 'lookup' : 'manual',
+  };
+}
