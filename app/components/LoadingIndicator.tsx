@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useAppTheme } from '@app/theme/ThemeContext';
+
+import { Text } from './Text';
+
+export function LoadingIndicator({ message }: { message: string }): ReactNode {
+  const { colors } = useAppTheme();
+
+  return (
+    <View style={styles.container}>
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <Text aria-live="polite" color="textSecondary" isCentered>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: 8,
+    justifyContent: 'center',
+    padding: 8,
+  },
+});
