@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '@app/components/hooks/useToday';
+import { Heading } from '@app/components/rows/Section';
+import { getDefaultAmount } from '@app/data/units';
+import { ProductGrid } from '@app/features/products/components/ProductGrid';
+import { useAddToList } from '@app/features/products/hooks/useAddToList';
+import { useAppSelector } from '@app/redux/hooks';
+import { selectLastUsedList } from '@app/redux/selectors/lists';
+import { selectProductsToBuyAgain } from '@app/redux/selectors/products';
+
+export function BuyAgainSection(): ReactNode {
+  const { t } = useTranslation();
+  const addToList = useAddToList();
+  const today = useToday();
+  const list = useAppSelector(selectLastUsedList);
+  const products = useAppSelector(state =>
+    selectProductsToBuyAgain(state, today),
+  );
+  if (products.length === 0) return null;
+
+  return (
+    <View>
+      <Heading title={t('addItem.buyAgain')} />
+      <ProductGrid
+        candidates={products}
+        maxRowCount={1}
+        onSelect={product =>
+          addToList(list, [
+            {
+              candidate: product,
+              amount: getDefaultAmount(product.defaultUnit),
+            },
+          ])
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import orderBy from 'lodash-es/orderBy';
+import partition from 'lodash-es/partition';
+
+import {
+  GroupedList,
+  type GroupedListHandle,
+  type ListGroup,
+} from '@app/components/rows/GroupedList';
+import { GroupLabel } from '@app/components/rows/Section';
+import { groupByCategory } from '@app/data/aisleOrder';
+import type { ListRow } from '@app/data/listTotals';
+import { useLocale } from '@app/i18n/LocaleProvider';
+import { useAppSelector } from '@app/redux/hooks';
+import { selectListRows } from '@app/redux/selectors/lists';
+import { selectListStore } from '@app/redux/selectors/stores';
+import { ANIMATION_DURATION_MS } from '@app/theme/metrics';
+
+import { CartHeaderRow } from './CartHeaderRow';
+import { ListItemRow } from './ListItemRow';
+import { TripCompleteCard } from './TripCompleteCard';
+
+/** A list's unchecked rows by category, then its cart. */
+export function ListItems({ listId }: { listId: string }): ReactNode {
+  const { locale, formatCategory } = useLocale();
+  const rows = useAppSelector(state => selectListRows(state, listId));
+  const store = useAppSelector(state => selectListStore(state, listId));
+  const listRef = useRef<GroupedListHandle>(null);
+  const [isCartExpanded, setIsCartExpanded] = useState(true);
+  const [exitingIds, setExitingIds] = useState<string[]>([]);
+  const handleCheck = useCallback(
+    (itemId: string) => setExitingIds(ids => [...ids, itemId]),
+    [],
+  );
+
+  useEffect(() => {
+    if (exitingIds.length === 0) return;
+    const timer = setTimeout(() => {
+      listRef.current?.animateNextLayout();
+      setExitingIds([]);
+    }, ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [exitingIds]);
+
+  function toggleCart() {
+    listRef.current?.animateNextLayout();
+    setIsCartExpanded(!isCartExpanded);
+  }
+
+  const [cartRows, uncheckedRows] = partition(
+    rows,
+    ({ item }) => item.checked && !exitingIds.includes(item.id),
+  );
+  const isComplete = uncheckedRows.length === 0;
+  const categoryGroups = groupByCategory(
+    uncheckedRows,
+    store?.categoryOrder ?? [],
+    locale,
+  ).map(group => ({
+    key: `category/${group.category ?? ''}`,
+    header: <GroupLabel title={formatCategory(group.category)} />,
+    items: group.rows,
+  }));
+  const cartGroup: ListGroup<ListRow> = {
+    key: 'cart',
+    headerRow: (
+      <CartHeaderRow
+        listId={listId}
+        itemCount={cartRows.length}
+        isExpanded={isCartExpanded}
+        hasFinishButton={!isComplete}
+        onToggle={toggleCart}
+      />
+    ),
+    items: isCartExpanded
+      ? orderBy(cartRows, row => row.item.checkedAt, 'desc')
+      : [],
+  };
+
+  return (
+    <GroupedList
+      ref={listRef}
+      hasPictures
+      header={isComplete && <TripCompleteCard listId={listId} />}
+      groups={
+        cartRows.length > 0 ? [...categoryGroups, cartGroup] : categoryGroups
+      }
+      getItemKey={row => row.item.id}
+      renderItem={row => (
+        <ListItemRow
+          row={row}
+          isExiting={exitingIds.includes(row.item.id)}
+          onCheck={handleCheck}
+        />
+      )}
+    />
+  );
+}

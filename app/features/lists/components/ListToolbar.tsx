@@ -1,0 +1,96 @@
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@app/components/Chip';
+import { ChipRow } from '@app/components/ChipGroup';
+import { useAppNavigation } from '@app/components/hooks/useAppNavigation';
+import { useDeferredSelector } from '@app/components/hooks/useDeferredSelector';
+import { useRunOperation } from '@app/components/hooks/useRunOperation';
+import { useToday } from '@app/components/hooks/useToday';
+import { ChoiceSheet } from '@app/components/sheets/ChoiceSheet';
+import { useOpenSheet } from '@app/components/sheets/sheetContexts';
+import { NewStoreSheet } from '@app/features/stores/components/StoreNameSheets';
+import { useStoreOptions } from '@app/features/stores/hooks/useStoreOptions';
+import { useLocale } from '@app/i18n/LocaleProvider';
+import { useAppSelector } from '@app/redux/hooks';
+import type { RootState } from '@app/redux/rootReducer';
+import { selectListItems } from '@app/redux/selectors/lists';
+import {
+  selectListStore,
+  selectStoreComparison,
+} from '@app/redux/selectors/stores';
+import { operations } from '@app/redux/userDataSlice';
+
+function TripStoreChip({ listId }: { listId: string }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const runOperation = useRunOperation();
+  const options = useStoreOptions();
+  const store = useAppSelector(state => selectListStore(state, listId));
+  const setStore = (storeId: string | undefined) =>
+    runOperation(operations.setListStore({ listId, storeId }));
+  const createStore = () => openSheet(<NewStoreSheet onCreate={setStore} />);
+
+  function chooseStore() {
+    openSheet(
+      <ChoiceSheet
+        title={t('trip.storeTitle')}
+        options={[...options, { value: undefined, label: t('stores.none') }]}
+        value={store?.id}
+        createAction={{ label: t('stores.new'), onPress: createStore }}
+        onSelect={setStore}
+      />,
+    );
+  }
+
+  return (
+    <Chip
+      icon="storefront-outline"
+      trailingIcon="chevron-down"
+      label={store?.name ?? t('trip.chooseStore')}
+      onPress={options.length > 0 ? chooseStore : createStore}
+    />
+  );
+}
+
+function ComparisonChip({ listId }: { listId: string }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useLocale();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const selectComparison = useCallback(
+    (state: RootState) => selectStoreComparison(state, listId, today),
+    [listId, today],
+  );
+  const { cheapest, saving } = useDeferredSelector(selectComparison) ?? {};
+
+  return (
+    <Chip
+      testID="comparison-chip"
+      icon="scale-balance"
+      tone={saving && 'accent'}
+      label={
+        cheapest && saving
+          ? t('compare.saveAt', {
+              amount: formatMoney(saving.amount),
+              store: cheapest.store.name,
+            })
+          : t('compare.title')
+      }
+      onPress={() => navigation.navigate('CompareStores', { listId })}
+    />
+  );
+}
+
+export function ListToolbar({ listId }: { listId: string }): ReactNode {
+  const hasUncheckedItems = useAppSelector(state =>
+    selectListItems(state, listId).some(item => !item.checked),
+  );
+
+  return (
+    <ChipRow>
+      <TripStoreChip listId={listId} />
+      {hasUncheckedItems && <ComparisonChip listId={listId} />}
+    </ChipRow>
+  );
+}
