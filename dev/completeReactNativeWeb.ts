@@ -1,0 +1,54 @@
+import {
+  AccessibilityInfo,
+  Appearance,
+  BackHandler,
+  Dimensions,
+  TextInput,
+} from 'react-native';
+import pull from 'lodash-es/pull';
+
+/** Makes the Escape key act as Android's Back button for sheets. */
+function defineBackHandler(): void {
+  const listeners: (() => void)[] = [];
+  addEventListener(
+    'keyup',
+    event => event.key === 'Escape' && listeners.at(-1)?.(),
+  );
+
+  Object.assign(BackHandler, {
+    addEventListener(_eventName: string, listener: () => void) {
+      listeners.push(listener);
+      return { remove: () => pull(listeners, listener) };
+    },
+  });
+}
+
+function defineFontScale(fontScale: number): void {
+  const getDimensions = Dimensions.get;
+  Dimensions.get = name => ({ ...getDimensions(name), fontScale });
+  document.body.style.setProperty('--font-scale', String(fontScale));
+}
+
+function focusElement(element: HTMLElement): void {
+  // A phone's screen reader focus does not take the keyboard from an input.
+  if (document.activeElement instanceof HTMLInputElement) return;
+  if (element.tabIndex < 0) element.setAttribute('tabindex', '-1');
+  element.focus({ preventScroll: true });
+}
+
+/** Unlike a phone, a browser scrolls a sheet that is sliding in to reveal its input. */
+function focusWithoutScrolling(this: HTMLElement): void {
+  HTMLElement.prototype.focus.call(this, { preventScroll: true });
+}
+
+/** Defines the React Native APIs that the app uses and react-native-web omits. */
+export function completeReactNativeWeb(fontScale: number): void {
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.activeElement,
+  });
+  Object.assign(Appearance, { setColorScheme: () => undefined });
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: focusElement });
+  HTMLInputElement.prototype.focus = focusWithoutScrolling;
+  defineBackHandler();
+  defineFontScale(fontScale);
+}

@@ -1,0 +1,80 @@
+import kebabCase from 'lodash-es/kebabCase';
+import range from 'lodash-es/range';
+import { v4 as createId } from 'uuid';
+
+import { shiftDate } from '@app/data/dates';
+import { roundMoney } from '@app/data/decimal';
+import type { PriceRecord, Purchase } from '@app/data/entities';
+import { resolvePriceInput } from '@app/data/prices';
+
+import { type Habit, HABITS, STORES } from './household';
+
+const WEEK_COUNT = 26;
+const WEEKLY_INFLATION = 0.002;
+/** Indexes into `STORES`, by week. The length is coprime with every habit's period. */
+const STORE_ROTATION = [1, 0, 1, 0, 0, 1, 0];
+const CORNER_SHOP_INDEX = 2;
+const CORNER_SHOP_HABIT_COUNT = 3;
+
+/** Deterministic noise from -1 to 1. */
+function getNoise(seed: number): number {
+  return Math.sin(seed * 12.9898);
+}
+
+function getStoreIndex(habitIndex: number, weeksAgo: number): number {
+  const isTopUp = habitIndex < CORNER_SHOP_HABIT_COUNT && weeksAgo % 4 === 2;
+  return isTopUp
+    ? CORNER_SHOP_INDEX
+    : (STORE_ROTATION[weeksAgo % STORE_ROTATION.length] ?? 0);
+}
+
+export function createPurchaseHistory(
+  today: string,
+  currency: string,
+): { purchase: Purchase; priceRecord: PriceRecord }[] {
+  function createEntry(
+    [name, quantity, unit, basePrice]: Habit,
+    habitIndex: number,
+    weeksAgo: number,
+  ) {
+    const storeIndex = getStoreIndex(habitIndex, weeksAgo);
+    const { name: storeName, priceFactor = 1 } = STORES[storeIndex] ?? {};
+    const variation =
+      0.07 * getNoise(habitIndex * 7 + storeIndex * 5) +
+      0.03 * getNoise(habitIndex + weeksAgo * 3);
+    const value = roundMoney(
+      basePrice * (priceFactor + variation - weeksAgo * WEEKLY_INFLATION),
+      currency,
+    );
+    const { totalPrice, ...price } = resolvePriceInput(
+      { kind: 'unitPrice', value },
+      { quantity, unit },
+      currency,
+    );
+
+    const sharedFields = {
+      productId: kebabCase(name),
+      storeId: kebabCase(storeName),
+      date: shiftDate(today, -5 - 7 * weeksAgo),
+    };
+    const priceRecord = { id: createId(), ...sharedFields, ...price };
+    return {
+      priceRecord,
+      purchase: {
+        id: createId(),
+        ...sharedFields,
+        quantity,
+        unit,
+        totalPrice,
+        priceRecordId: priceRecord.id,
+      },
+    };
+  }
+
+  return HABITS.flatMap((habit, habitIndex) => {
+    const [, , , , weekCount] = habit;
+    return range(habitIndex % weekCount, WEEK_COUNT, weekCount).map(weeksAgo =>
+      createEntry(habit, habitIndex, weeksAgo),
+    );
+  });
+}
