@@ -13,7 +13,7 @@ interface FileTask {
 }
 
 /** Lets React paint before a long synchronous step. */
-export function waitForNextFrame(): Promise<void> {
+function waitForNextFrame(): Promise<void> {
   return new Promise(resolve =>
     requestAnimationFrame(() => setTimeout(resolve, 0)),
   );

@@ -21,6 +21,9 @@ export function PictureGrid({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const names: Record<string, string> = t('pictures.names', {
+    returnObjects: true,
+  });
 
   return (
     <View
@@ -28,14 +31,14 @@ export function PictureGrid({
       aria-label={t('pictures.title')}
       style={styles.grid}
     >
-      {imageIds.map((imageId, index) => {
+      {imageIds.map(imageId => {
         const isSelected = imageId === selectedImageId;
         return (
           <Touchable
             key={imageId}
             role="radio"
             aria-checked={isSelected}
-            aria-label={t('pictures.option', { position: index + 1 })}
+            aria-label={names[imageId]}
             background={isSelected ? 'accentContainer' : 'surface'}
             onPress={() => onSelect(imageId)}
             style={[

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import uniq from 'lodash-es/uniq';
+import union from 'lodash-es/union';
 import { useTranslation } from 'react-i18next';
 
 import { NoSearchResults } from '@app/components/EmptyState';
@@ -7,6 +7,7 @@ import { SearchField } from '@app/components/forms/SearchField';
 import { Sheet } from '@app/components/sheets/Sheet';
 import { useCurrentSheet } from '@app/components/sheets/sheetContexts';
 import { searchCatalog } from '@app/data/catalog/catalog';
+import { getSearchKey } from '@app/data/text';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { PRODUCT_IMAGES } from '@app/theme/productImages';
 
@@ -22,9 +23,15 @@ export function PictureSheet({ selectedImageId, onSelect }: Props): ReactNode {
   const { language } = useLocale();
   const { closeSheet } = useCurrentSheet();
   const [query, setQuery] = useState('');
-  const imageIds = query.trim()
-    ? uniq(searchCatalog(query, language).map(entry => entry.imageId))
-    : Object.keys(PRODUCT_IMAGES);
+  const names: Record<string, string> = t('pictures.names', {
+    returnObjects: true,
+  });
+  const imageIds = union(
+    Object.keys(PRODUCT_IMAGES).filter(imageId =>
+      getSearchKey(names[imageId] ?? '').includes(getSearchKey(query)),
+    ),
+    searchCatalog(query, language).map(entry => entry.imageId),
+  );
 
   function handleSelect(imageId: string) {
     closeSheet();
