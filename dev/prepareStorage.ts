@@ -1,8 +1,4 @@
 import { toLocalDate } from '@app/data/dates';
-import {
-  createExtremeHousehold,
-  createMinimalHousehold,
-} from './demo/edgeCases';
 import { createEmptyUserData } from '@app/data/userData';
 import { createUnsavedState } from '@app/redux/persistence/loadState';
 import { writeState } from '@app/redux/persistence/writeState';
@@ -10,6 +6,10 @@ import type { Services } from '@app/services/types';
 
 import { documentStorage } from './browserFiles';
 import { createDemoHousehold } from './demo/createDemoHousehold';
+import {
+  createExtremeHousehold,
+  createMinimalHousehold,
+} from './demo/edgeCases';
 import { getEnumParameter, removeParameterFromUrl } from './parameters';
 
 export const DATA_SETS = [

@@ -50,7 +50,6 @@ body {
   scrollbar-width: none;
 }
 
-
 /* The system text size. The app exempts icons and limits the text of its bars. */
 #phone [dir='auto']:not([aria-hidden], [aria-hidden] > *, [role='tab'] *) {
   zoom: var(--font-scale);
