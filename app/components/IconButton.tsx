@@ -27,7 +27,11 @@ export function IconButton({
       onPress={onPress}
       style={styles.button}
     >
-      <Icon name={icon} size={24} color={color} />
+      <Icon
+        name={icon}
+        size={icon.startsWith('chevron') ? 30 : 24}
+        color={color}
+      />
     </Touchable>
   );
 }

@@ -43,7 +43,7 @@ export function SummaryCard({
         <View style={[styles.line, menuAction && styles.lineWithMenu]}>
           {picture}
           <Spread style={styles.fill}>
-            <View style={[styles.texts, { flexBasis: 110 * fontScale }]}>
+            <View style={[styles.texts, { flexBasis: 128 * fontScale }]}>
               <Text variant="title" numberOfLines={3}>
                 {title}
               </Text>

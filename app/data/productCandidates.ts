@@ -5,6 +5,7 @@ import {
   getCommonCatalogProducts,
   searchCatalog,
 } from './catalog/catalog';
+import type { Classification } from './catalog/catalogEntries';
 import { classifyProduct } from './catalog/classifyProduct';
 import { isBuiltInCategory } from './categories';
 import type { Product } from './entities';
@@ -25,6 +26,11 @@ const MAX_CATALOG_RESULT_COUNT = 6;
 
 type ProductTable = Record<string, Product>;
 
+interface Market {
+  language: Language;
+  region: string;
+}
+
 export interface CandidateSearch {
   /** The user's products, then catalog entries. */
   results: ProductCandidate[];
@@ -33,42 +39,52 @@ export interface CandidateSearch {
   hasExactMatch: boolean;
 }
 
-/** Omits the catalog id, because a candidate's `id` marks a saved product. */
+/** Omits a catalog entry's id, because a candidate's `id` marks a saved product. */
+function toCandidate(
+  name: string,
+  classification: Classification | undefined,
+  { region }: Market,
+): ProductCandidate {
+  const { category, imageId, defaultUnit = 'pcs' } = classification ?? {};
+  return {
+    name,
+    category,
+    imageId,
+    defaultUnit: localizeUnit(defaultUnit, region),
+  };
+}
+
 function getUnsavedCandidates(
   entries: CatalogProduct[],
   products: ProductTable,
+  market: Market,
 ): ProductCandidate[] {
   return entries
     .filter(entry => !findProductByName(products, entry.name))
-    .map(({ name, category, imageId, defaultUnit }) => ({
-      name,
-      category,
-      imageId,
-      defaultUnit,
-    }));
+    .map(entry => toCandidate(entry.name, entry, market));
 }
 
 export function createCandidate(
   name: string,
-  language: Language,
+  market: Market,
 ): ProductCandidate {
-  return { name, defaultUnit: 'pcs', ...classifyProduct(name, language) };
+  return toCandidate(name, classifyProduct(name, market.language), market);
 }
 
 export function searchCandidates(
   products: ProductTable,
   name: string,
-  language: Language,
+  market: Market,
 ): CandidateSearch {
   const savedResults = searchProducts(Object.values(products), name).slice(
     0,
     MAX_SAVED_RESULT_COUNT,
   );
   const catalogEntries = uniqBy(
-    searchCatalog(name, language).slice(0, MAX_CATALOG_RESULT_COUNT),
+    searchCatalog(name, market.language).slice(0, MAX_CATALOG_RESULT_COUNT),
     'name',
   );
-  const catalogResults = getUnsavedCandidates(catalogEntries, products);
+  const catalogResults = getUnsavedCandidates(catalogEntries, products, market);
 
   const savedMatch = findProductByName(products, name);
   const exactMatch =
@@ -90,15 +106,16 @@ export function searchCandidates(
 /** Common catalog entries fill the grid until the user's own products do. */
 export function getQuickPickCandidates(
   products: ProductTable,
-  language: Language,
+  market: Market,
 ): ProductCandidate[] {
   const quickPicks = getQuickPicks(Object.values(products));
   const freeSlotCount = QUICK_PICK_COUNT - quickPicks.length;
   if (freeSlotCount <= 0) return quickPicks;
 
   const commonCandidates = getUnsavedCandidates(
-    getCommonCatalogProducts(language),
+    getCommonCatalogProducts(market.language),
     products,
+    market,
   );
   return [...quickPicks, ...commonCandidates.slice(0, freeSlotCount)];
 }

@@ -22,7 +22,7 @@ export function getSearchKey(text: string): string {
 }
 
 export const getCollator: (locale: string) => Intl.Collator = memoize(
-  (locale: string) => new Intl.Collator(locale),
+  (locale: string) => new Intl.Collator(locale, { numeric: true }),
 );
 
 export function sortByName<Item extends { name: string }>(

@@ -128,3 +128,8 @@ export function getPackageAmount(unit: Unit, packageSize?: Amount): Amount {
   );
   return quantity ? { quantity, unit } : getDefaultAmount(unit);
 }
+
+/** The catalog's units are metric, but the United States weighs in pounds. */
+export function localizeUnit(unit: Unit, region: string): Unit {
+  return region === 'US' && getPriceUnit(unit) === 'kg' ? 'lb' : unit;
+}

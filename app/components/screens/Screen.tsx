@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_BAR_FONT_SCALE } from '@app/theme/metrics';
@@ -21,7 +21,7 @@ export function Screen({ title, actions, ...props }: Props): ReactNode {
   const closeScreen = useCloseScreen();
   const backButton = (
     <IconButton
-      icon="chevron-left"
+      icon={Platform.OS === 'android' ? 'arrow-left' : 'chevron-left'}
       label={t('common.back')}
       onPress={closeScreen}
     />

@@ -29,13 +29,13 @@ import { AddStockSheet } from '../components/AddStockSheet';
 
 export function AddInventoryItemScreen(): ReactNode {
   const { t } = useTranslation();
-  const { language } = useLocale();
+  const { language, region } = useLocale();
   const openSheet = useOpenSheet();
   const { fieldProps, parsedItem, search } = useItemSearch();
   const products = useAppSelector(selectProductTable);
   const inventory = useAppSelector(selectInventoryTable);
   const [quickPicks] = useState(() =>
-    getQuickPickCandidates(products, language),
+    getQuickPickCandidates(products, { language, region }),
   );
 
   function findStock(candidate: ProductCandidate) {

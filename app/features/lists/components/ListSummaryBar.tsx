@@ -23,6 +23,7 @@ export function ListSummaryBar({ listId }: { listId: string }): ReactNode {
   const openSheet = useOpenSheet();
   const summary = useAppSelector(state => selectListSummary(state, listId));
   const { unpricedCount, checkedCount, checkedWithoutPriceCount } = summary;
+  const isTripComplete = checkedCount > 0 && checkedCount === summary.itemCount;
 
   return (
     <>
@@ -65,7 +66,7 @@ export function ListSummaryBar({ listId }: { listId: string }): ReactNode {
         <Button
           icon="plus"
           label={t('addItem.button')}
-          tone={checkedCount === summary.itemCount ? 'accent' : 'strongAccent'}
+          tone={isTripComplete ? 'accent' : 'strongAccent'}
           onPress={() => navigation.navigate('AddItem', { listId })}
         />
         <SquareButton

@@ -22,14 +22,15 @@ export function usePastedEntries(text: string): {
   limitError?: string;
 } {
   const { t } = useTranslation();
-  const { language, locale } = useLocale();
+  const { language, locale, region } = useLocale();
   const products = useAppSelector(selectProductTable);
 
   return useMemo(() => {
     function createEntry(line: ParsedLine, index: number): PastedEntry {
       const { name, note, isChecked } = line;
       const candidate =
-        findProductByName(products, name) ?? createCandidate(name, language);
+        findProductByName(products, name) ??
+        createCandidate(name, { language, region });
       const isNoteTooLong =
         note !== undefined && note.length > LENGTH_LIMITS.note;
       const error = isNoteTooLong
@@ -67,5 +68,5 @@ export function usePastedEntries(text: string): {
       };
     }
     return { entries: lines.map(createEntry) };
-  }, [text, products, language, locale, t]);
+  }, [text, products, language, locale, region, t]);
 }

@@ -19,16 +19,16 @@ export interface Suggestions {
 
 /** Read once per visit, so that an add moves no tile under the user's finger. */
 export function useSuggestions(): Suggestions {
-  const { language } = useLocale();
+  const { language, region } = useLocale();
   const { getState } = useReduxStore();
   const today = useToday();
 
   const [suggestions] = useState(() => {
     const state = getState();
-    const quickPicks = getQuickPickCandidates(
-      selectProductTable(state),
+    const quickPicks = getQuickPickCandidates(selectProductTable(state), {
       language,
-    );
+      region,
+    });
     return {
       quickPicks,
       lowStockRows: selectLowStockRows(state),

@@ -108,7 +108,7 @@ export function ProductStockSection({
   );
   const numberProps = {
     keyboardType: 'decimal-pad',
-    placeholder: t('common.optional'),
+    placeholder: '–',
   } as const;
 
   function handleUnitChange(unit: Unit) {
@@ -127,7 +127,7 @@ export function ProductStockSection({
         {mismatchedStock && (
           <FieldRow
             label={t('products.atHome')}
-            keyboardType="decimal-pad"
+            {...numberProps}
             suffix={formatUnit(defaultUnit)}
             warning={t('mismatch.question', {
               amount: formatAmount(mismatchedStock),

@@ -38,7 +38,7 @@ export function getItemError(
 /** The state of a field that takes text such as "2 kg potatoes". */
 export function useItemSearch(): ItemSearch {
   const { t } = useTranslation();
-  const { language, locale } = useLocale();
+  const { language, locale, region } = useLocale();
   const products = useAppSelector(selectProductTable);
   const [text, setText] = useState('');
 
@@ -53,7 +53,7 @@ export function useItemSearch(): ItemSearch {
     fieldProps: { value: text, error, onChangeText: setText },
     parsedItem,
     search: isSearchable
-      ? searchCandidates(products, parsedItem.name, language)
+      ? searchCandidates(products, parsedItem.name, { language, region })
       : undefined,
   };
 }
