@@ -36,9 +36,13 @@ function focusElement(element: HTMLElement): void {
   element.focus({ preventScroll: true });
 }
 
-/** Unlike a phone, a browser scrolls a sheet that is sliding in to reveal its input. */
-function focusWithoutScrolling(this: HTMLElement): void {
-  HTMLElement.prototype.focus.call(this, { preventScroll: true });
+/** Unlike a phone, a browser scrolls a clipped view to reveal a focused element. */
+function resetClippedScroll({ target }: Event): void {
+  if (
+    target instanceof HTMLElement &&
+    getComputedStyle(target).overflowY === 'hidden'
+  )
+    target.scrollTop = 0;
 }
 
 /** Defines the React Native APIs that the app uses and react-native-web omits. */
@@ -48,7 +52,7 @@ export function completeReactNativeWeb(fontScale: number): void {
   });
   Object.assign(Appearance, { setColorScheme: () => undefined });
   Object.assign(AccessibilityInfo, { sendAccessibilityEvent: focusElement });
-  HTMLInputElement.prototype.focus = focusWithoutScrolling;
+  addEventListener('scroll', resetClippedScroll, { capture: true });
   defineBackHandler();
   defineFontScale(fontScale);
 }

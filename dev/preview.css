@@ -58,6 +58,29 @@ body {
   zoom: min(var(--font-scale), 1.2);
 }
 
+.camera-image {
+  background: radial-gradient(circle at 50% 170px, #414844, #202523 70%);
+  flex: 1;
+}
+.camera-image::before {
+  background:
+    repeating-linear-gradient(
+      90deg,
+      #222 0 3px,
+      #0000 3px 7px,
+      #222 7px 9px,
+      #0000 9px 17px
+    ),
+    repeating-linear-gradient(90deg, #222 0 4px, #eee 4px 13px);
+  border: 14px solid #eee;
+  border-radius: 6px;
+  content: '';
+  display: block;
+  height: 72px;
+  margin: 115px auto 0;
+  width: 173px;
+}
+
 #control-panel {
   display: none;
 }

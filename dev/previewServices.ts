@@ -9,6 +9,7 @@ import { createFakeKeepAwake } from '@test/fakes/createFakeKeepAwake';
 
 import { browserFiles, browserSharing } from './browserFiles';
 import { getEnumParameter, parameters } from './parameters';
+import { withCameraImage } from './withCameraImage';
 
 export const CAMERA_STATES = [
   'granted',
@@ -31,9 +32,9 @@ const { language, region } = new Intl.Locale(
 export const previewServices = {
   storage: createAsyncStorage('pennyshelf'),
   barcodeLookup: createFakeBarcodeLookup(),
-  camera: createFakeCamera({
-    state: getEnumParameter('camera', CAMERA_STATES),
-  }),
+  camera: withCameraImage(
+    createFakeCamera({ state: getEnumParameter('camera', CAMERA_STATES) }),
+  ),
   sharing: browserSharing,
   files: browserFiles,
   haptics: createFakeHaptics(),

@@ -11,8 +11,6 @@ import { type Habit, HABITS, STORES } from './household';
 
 const WEEK_COUNT = 26;
 const WEEKLY_INFLATION = 0.002;
-/** Indexes into `STORES`, by week. The length is coprime with every habit's period. */
-const STORE_ROTATION = [1, 0, 1, 0, 0, 1, 0];
 const CORNER_SHOP_INDEX = 2;
 const CORNER_SHOP_HABIT_COUNT = 3;
 
@@ -21,11 +19,11 @@ function getNoise(seed: number): number {
   return Math.sin(seed * 12.9898);
 }
 
-function getStoreIndex(habitIndex: number, weeksAgo: number): number {
-  const isTopUp = habitIndex < CORNER_SHOP_HABIT_COUNT && weeksAgo % 4 === 2;
-  return isTopUp
-    ? CORNER_SHOP_INDEX
-    : (STORE_ROTATION[weeksAgo % STORE_ROTATION.length] ?? 0);
+/** A product alternates between the two supermarkets, and staples get top-ups. */
+function getStoreIndex(habitIndex: number, purchaseIndex: number): number {
+  const isTopUp =
+    habitIndex < CORNER_SHOP_HABIT_COUNT && purchaseIndex % 3 === 2;
+  return isTopUp ? CORNER_SHOP_INDEX : (habitIndex + purchaseIndex) % 2;
 }
 
 export function createPurchaseHistory(
@@ -33,14 +31,21 @@ export function createPurchaseHistory(
   currency: string,
 ): { purchase: Purchase; priceRecord: PriceRecord }[] {
   function createEntry(
-    [name, quantity, unit, basePrice]: Habit,
+    [name, quantity, unit, basePrice, weekCount]: Habit,
     habitIndex: number,
     weeksAgo: number,
   ) {
-    const storeIndex = getStoreIndex(habitIndex, weeksAgo);
-    const { name: storeName, priceFactor = 1 } = STORES[storeIndex] ?? {};
+    const storeIndex = getStoreIndex(
+      habitIndex,
+      Math.floor(weeksAgo / weekCount),
+    );
+    const {
+      name: storeName,
+      priceFactor = 1,
+      lastVisitDaysAgo = 0,
+    } = STORES[storeIndex] ?? {};
     const variation =
-      0.07 * getNoise(habitIndex * 7 + storeIndex * 5) +
+      0.09 * getNoise(habitIndex * 4 + storeIndex * 7) +
       0.03 * getNoise(habitIndex + weeksAgo * 3);
     const value = roundMoney(
       basePrice * (priceFactor + variation - weeksAgo * WEEKLY_INFLATION),
@@ -55,7 +60,7 @@ export function createPurchaseHistory(
     const sharedFields = {
       productId: kebabCase(name),
       storeId: kebabCase(storeName),
-      date: shiftDate(today, -5 - 7 * weeksAgo),
+      date: shiftDate(today, -lastVisitDaysAgo - 7 * weeksAgo),
     };
     const priceRecord = { id: createId(), ...sharedFields, ...price };
     return {

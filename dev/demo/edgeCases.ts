@@ -1,6 +1,6 @@
 import range from 'lodash-es/range';
 
-import { searchCatalog } from '@app/data/catalog/catalog';
+import { getCatalogEntries } from '@app/data/catalog/catalogEntries';
 import { shiftDate } from '@app/data/dates';
 import type { UserData } from '@app/data/entities';
 import {
@@ -63,9 +63,11 @@ export function createExtremeHousehold(
       lowStockThreshold: 999_999,
       pinned: true,
     }),
-    ...searchCatalog('e', 'en')
+    ...getCatalogEntries('en')
       .slice(0, 300)
-      .map(entry => buildProduct(entry)),
+      .map(({ displayName: name, category, imageId }) =>
+        buildProduct({ name, category, imageId }),
+      ),
   ];
   const priceRecords = products.flatMap(
     ({ id, targetPrice = 2 }, productIndex) =>

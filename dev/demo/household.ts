@@ -6,9 +6,9 @@ import type { Unit } from '@app/data/units';
 export const DEMO_BARCODE = '036000291452';
 
 export const STORES = [
-  { name: 'Valu Foods', priceFactor: 0.9 },
-  { name: 'Greenway', priceFactor: 1 },
-  { name: 'Corner Shop', priceFactor: 1.16 },
+  { name: 'Valu Foods', priceFactor: 0.92, lastVisitDaysAgo: 4 },
+  { name: 'Greenway', priceFactor: 1, lastVisitDaysAgo: 7 },
+  { name: 'Corner Shop', priceFactor: 1.2, lastVisitDaysAgo: 2 },
 ];
 
 /** A product is bought in `quantity` once every `weekCount` weeks. */
