@@ -19,7 +19,13 @@ import {
 } from './products';
 import { searchProducts } from './productSearch';
 import { getNameKey } from './text';
-import { type Amount, getDefaultAmount, isCountUnit, type Unit } from './units';
+import {
+  type Amount,
+  getDefaultAmount,
+  isCountUnit,
+  localizeUnit,
+  type Unit,
+} from './units';
 
 const MAX_SAVED_RESULT_COUNT = 12;
 const MAX_CATALOG_RESULT_COUNT = 6;
@@ -98,7 +104,7 @@ export function searchCandidates(
         ...catalogResults,
       ]),
     ],
-    typedCandidate: exactMatch ?? createCandidate(name, language),
+    typedCandidate: exactMatch ?? createCandidate(name, market),
     hasExactMatch: exactMatch !== undefined,
   };
 }
