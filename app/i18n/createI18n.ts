@@ -12,7 +12,7 @@ export function createI18n(language: Language, locale: string): i18n {
   const instance = createInstance({
     lng: language,
     fallbackLng: 'en',
-    resources: mapValues(TRANSLATIONS, (translation = {}) => ({ translation })),
+    resources: mapValues(TRANSLATIONS, translation => ({ translation })),
     initAsync: false,
     // `locale` makes the `number` format follow the device's region.
     interpolation: { escapeValue: false, defaultVariables: { locale } },
