@@ -56,6 +56,14 @@ afterEach(async () => {
 describe('request', () => {
   beforeEach(() => setResponse(200, FOUND_BODY));
 
+  it('sends at most 15 requests in a minute', async () => {
+    const { lookup } = createLookup();
+
+    await Promise.allSettled(Array.from({ length: 16 }, () => lookup(BARCODE)));
+
+    expect(requests).toHaveLength(15);
+  });
+
   it('sends the barcode and the three field names', async () => {
     await createLookup().lookup(BARCODE);
 

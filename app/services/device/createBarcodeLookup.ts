@@ -18,6 +18,8 @@ interface BarcodeLookupOptions {
   deviceLocale: DeviceLocale;
 }
 
+/** The limit that Open Food Facts asks clients to keep. */
+const MAX_REQUESTS_PER_MINUTE = 15;
 const HTTP_OK = 200;
 const HTTP_NOT_FOUND = 404;
 
@@ -37,8 +39,18 @@ export function createBarcodeLookup({
   contact,
   deviceLocale,
 }: BarcodeLookupOptions): BarcodeLookup {
+  let requestTimes: number[] = [];
+
   return {
     async lookup(barcode) {
+      requestTimes = requestTimes.filter(time => Date.now() - time < 60_000);
+      if (requestTimes.length >= MAX_REQUESTS_PER_MINUTE) {
+        throw new RangeError(
+          `barcode ${barcode} exceeds ${MAX_REQUESTS_PER_MINUTE} requests per minute`,
+        );
+      }
+      requestTimes.push(Date.now());
+
       // On iOS, axios's `timeout` limits idle time and not the whole request.
       const abortController = new AbortController();
       const timeoutId = setTimeout(
