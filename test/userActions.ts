@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** The default covers every animation and deferred selector. */
@@ -15,7 +16,8 @@ export const pressButton = name => pressElement('button', name);
 export const pressCheckbox = name => pressElement('checkbox', name);
 export const pressOption = name => pressElement('radio', name);
 export const pressSwitch = name => pressElement('switch', name);
-export const pressTab = name => pressElement('tab', name);
+export const pressTab = name =>
+  pressElement(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
 export async function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

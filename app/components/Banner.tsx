@@ -5,6 +5,7 @@ import { RADII } from '@app/theme/metrics';
 import { type Tone, TONES } from '@app/theme/tones';
 
 import { Box } from './Box';
+import { useAnnouncement } from './hooks/useAnnouncement';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -16,12 +17,13 @@ export interface BannerProps {
 
 export function Banner({ message, tone, icon }: BannerProps): ReactNode {
   const { background, foreground } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
 
   return (
     <Box
       accessible
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isAlert ? 'alert' : undefined}
       background={background}
       style={styles.banner}
     >

@@ -7,6 +7,7 @@ import { RADII } from '@app/theme/metrics';
 
 import { Box } from './Box';
 import { type Action, Button } from './Button';
+import { useIsNarrowLayout } from './hooks/useIsNarrowLayout';
 import { Artwork } from './PictureTile';
 import { Text } from './Text';
 
@@ -26,16 +27,21 @@ export function EmptyState({
   message,
   action,
 }: Props): ReactNode {
+  const size = useIsNarrowLayout() ? 108 : 164;
+
   return (
     <View style={styles.container}>
-      <Box background="accentContainer" style={styles.circle}>
-        <Artwork source={ILLUSTRATIONS[illustration]} size={100} />
+      <Box
+        background="accentContainer"
+        style={[styles.circle, { height: size, width: size }]}
+      >
+        <Artwork source={ILLUSTRATIONS[illustration]} size={size * 0.6} />
         {accents?.map((accent, index) => (
           <View
             key={accent}
             style={index === 0 ? styles.topAccent : styles.bottomAccent}
           >
-            <Artwork source={ILLUSTRATIONS[accent]} size={52} />
+            <Artwork source={ILLUSTRATIONS[accent]} size={size / 3} />
           </View>
         ))}
       </Box>
@@ -72,18 +78,22 @@ const styles = StyleSheet.create({
     gap: 8,
     justifyContent: 'center',
     paddingHorizontal: 16,
-    paddingVertical: 32,
+    paddingVertical: 20,
   },
   circle: {
     alignItems: 'center',
     borderRadius: RADII.pill,
-    height: 164,
     justifyContent: 'center',
     marginBottom: 16,
-    width: 164,
   },
   topAccent: { position: 'absolute', start: -16, top: 12 },
   bottomAccent: { bottom: 12, end: -16, position: 'absolute' },
   text: { alignSelf: 'stretch' },
-  action: { marginTop: 16, maxWidth: '100%', minWidth: 212 },
+  // In a column, Yoga would grow the button to the screen's height.
+  action: {
+    flexDirection: 'row',
+    marginTop: 16,
+    maxWidth: '100%',
+    minWidth: 212,
+  },
 });

@@ -3,15 +3,17 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '@app/theme/ThemeContext';
 
+import { useAnnouncement } from './hooks/useAnnouncement';
 import { Text } from './Text';
 
 export function LoadingIndicator({ message }: { message: string }): ReactNode {
   const { colors } = useAppTheme();
+  useAnnouncement(message);
 
   return (
     <View style={styles.container}>
       <ActivityIndicator aria-hidden color={colors.accent} />
-      <Text aria-live="polite" color="textSecondary" isCentered>
+      <Text color="textSecondary" isCentered>
         {message}
       </Text>
     </View>

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '@app/theme/metrics';
 
 import type { Action } from './Button';
+import { useIsNarrowLayout } from './hooks/useIsNarrowLayout';
 import { IconButton } from './IconButton';
-import { Spread } from './Inline';
+import { Inline } from './Inline';
 import { Caption, PriceText, Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_TRAILING_FIGURE_LENGTH = 10;
 
 interface Props {
   picture: ReactNode;
@@ -20,7 +23,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A pressable card for a list or a store, with one figure at its end. */
+/** A pressable card for a list or a store, with one figure. */
 export function SummaryCard({
   picture,
   title,
@@ -30,7 +33,15 @@ export function SummaryCard({
   onPress,
   children,
 }: Props): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const isFigureBelow =
+    useIsNarrowLayout() ||
+    (figure?.value.length ?? 0) > MAX_TRAILING_FIGURE_LENGTH;
+  const figureTexts = figure && (
+    <>
+      <PriceText variant="title">{figure.value}</PriceText>
+      <Caption>{figure.label}</Caption>
+    </>
+  );
 
   return (
     <View>
@@ -42,20 +53,16 @@ export function SummaryCard({
       >
         <View style={[styles.line, menuAction && styles.lineWithMenu]}>
           {picture}
-          <Spread style={styles.fill}>
-            <View style={[styles.texts, { flexBasis: 128 * fontScale }]}>
-              <Text variant="title" numberOfLines={3}>
-                {title}
-              </Text>
-              <Caption>{subtitle}</Caption>
-            </View>
-            {figure && (
-              <View style={styles.figure}>
-                <PriceText variant="title">{figure.value}</PriceText>
-                <Caption>{figure.label}</Caption>
-              </View>
-            )}
-          </Spread>
+          <View style={styles.texts}>
+            <Text variant="title" numberOfLines={4}>
+              {title}
+            </Text>
+            <Caption>{subtitle}</Caption>
+            {isFigureBelow && <Inline>{figureTexts}</Inline>}
+          </View>
+          {!isFigureBelow && (
+            <View style={styles.trailingFigure}>{figureTexts}</View>
+          )}
         </View>
         {children}
       </Touchable>
@@ -76,8 +83,7 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADII.card, gap: 12, padding: 14 },
   line: { alignItems: 'center', flexDirection: 'row', gap: 12 },
   lineWithMenu: { paddingEnd: 22 },
+  texts: { flex: 1 },
+  trailingFigure: { alignItems: 'flex-end' },
   menuButton: { end: -4, position: 'absolute', top: 15 },
-  fill: { flex: 1 },
-  texts: { flexGrow: 1, flexShrink: 1 },
-  figure: { alignItems: 'flex-end', flexShrink: 1 },
 });

@@ -14,9 +14,14 @@ export function createI18n(language: Language, locale: string): i18n {
     fallbackLng: 'en',
     resources: mapValues(TRANSLATIONS, translation => ({ translation })),
     initAsync: false,
-    // `locale` makes the `number` format follow the device's region.
-    interpolation: { escapeValue: false, defaultVariables: { locale } },
+    interpolation: { escapeValue: false },
   });
   instance.init();
+
+  // i18next's own format ignores the region and builds a formatter per value.
+  const numberFormat = new Intl.NumberFormat(locale);
+  instance.services.formatter?.add('number', value =>
+    numberFormat.format(value),
+  );
   return instance;
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { SheetHost } from '@app/components/sheets/SheetHost';
 import { CsvImportScreen } from '@app/features/backup/screens/CsvImportScreen';
 import { CsvScreen } from '@app/features/backup/screens/CsvScreen';
 import { RestoreScreen } from '@app/features/backup/screens/RestoreScreen';
@@ -30,8 +29,11 @@ import type { StackParams } from '@app/routes';
 import { ANIMATION_DURATION_MS } from '@app/theme/metrics';
 import { useAppTheme } from '@app/theme/ThemeContext';
 
+import {
+  renderScreenLayout,
+  renderSwipeableScreenLayout,
+} from './screenLayouts';
 import { TabNavigator } from './TabNavigator';
-import { VisibleStoreProvider } from './VisibleStoreProvider';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -42,14 +44,6 @@ const MODAL_OPTIONS = {
   animationDuration: ANIMATION_DURATION_MS,
   gestureEnabled: false,
 } as const;
-
-function renderScreenLayout({ children }: { children: ReactNode }) {
-  return (
-    <VisibleStoreProvider>
-      <SheetHost>{children}</SheetHost>
-    </VisibleStoreProvider>
-  );
-}
 
 export function RootNavigator(): ReactNode {
   const { colors, isDark } = useAppTheme();
@@ -66,20 +60,22 @@ export function RootNavigator(): ReactNode {
         screenLayout={renderScreenLayout}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="ListDetail" component={ListDetailScreen} />
-        <Stack.Screen name="CompareStores" component={CompareStoresScreen} />
-        <Stack.Screen name="Locations" component={LocationsScreen} />
-        <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
-        <Stack.Screen name="MergeProduct" component={MergeProductScreen} />
-        <Stack.Screen name="AisleOrder" component={AisleOrderScreen} />
-        <Stack.Screen name="Receipt" component={ReceiptScreen} />
-        <Stack.Screen name="LinkBarcode" component={LinkBarcodeScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Currency" component={CurrencyScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Restore" component={RestoreScreen} />
-        <Stack.Screen name="Csv" component={CsvScreen} />
-        <Stack.Screen name="CsvImport" component={CsvImportScreen} />
+        <Stack.Group screenLayout={renderSwipeableScreenLayout}>
+          <Stack.Screen name="ListDetail" component={ListDetailScreen} />
+          <Stack.Screen name="CompareStores" component={CompareStoresScreen} />
+          <Stack.Screen name="Locations" component={LocationsScreen} />
+          <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+          <Stack.Screen name="MergeProduct" component={MergeProductScreen} />
+          <Stack.Screen name="AisleOrder" component={AisleOrderScreen} />
+          <Stack.Screen name="Receipt" component={ReceiptScreen} />
+          <Stack.Screen name="LinkBarcode" component={LinkBarcodeScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Currency" component={CurrencyScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Restore" component={RestoreScreen} />
+          <Stack.Screen name="Csv" component={CsvScreen} />
+          <Stack.Screen name="CsvImport" component={CsvImportScreen} />
+        </Stack.Group>
         <Stack.Group screenOptions={MODAL_OPTIONS}>
           <Stack.Screen name="AddItem" component={AddItemScreen} />
           <Stack.Screen name="PasteList" component={PasteListScreen} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,9 @@ import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { useAppTheme } from '@app/theme/ThemeContext';
+
+// VoiceOver announces no role for "tab".
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Scanner is a stack route, so it opens above the tabs. */
 const TABS = [
@@ -66,7 +69,7 @@ export function TabBar({
         return (
           <Touchable
             key={route}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route, {})}
             style={styles.tab}

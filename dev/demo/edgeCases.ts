@@ -65,8 +65,8 @@ export function createExtremeHousehold(
     }),
     ...getCatalogEntries('en')
       .slice(0, 300)
-      .map(({ displayName: name, category, imageId }) =>
-        buildProduct({ name, category, imageId }),
+      .map(({ displayName: name, classification }) =>
+        buildProduct({ name, ...classification, defaultUnit: 'pcs' }),
       ),
   ];
   const priceRecords = products.flatMap(

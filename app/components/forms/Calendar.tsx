@@ -8,6 +8,7 @@ import { useLocale } from '@app/i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE, RADII } from '@app/theme/metrics';
 import { TONES } from '@app/theme/tones';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useToday } from '../hooks/useToday';
 import { IconButton } from '../IconButton';
 import { Caption, Text } from '../Text';
@@ -28,6 +29,8 @@ export function Calendar({
   const { region, formatDate } = useLocale();
   const today = useToday();
   const [month, setMonth] = useState(getMonth(selectedDate ?? today));
+  const monthTitle = formatDate(month, 'monthYear');
+  useAnnouncement(monthTitle);
   const weeks = getCalendarWeeks(month, region);
 
   function renderDay(date: string) {
@@ -61,8 +64,8 @@ export function Calendar({
           label={t('calendar.previousMonth')}
           onPress={() => setMonth(shiftMonth(month, -1))}
         />
-        <Text variant="title" isCentered aria-live="polite" style={styles.fill}>
-          {formatDate(month, 'monthYear')}
+        <Text variant="title" isCentered style={styles.fill}>
+          {monthTitle}
         </Text>
         <IconButton
           icon="chevron-right"

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useId } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Spread } from '../Inline';
 import { Caption, Text } from '../Text';
@@ -20,14 +20,21 @@ export function FieldRow({
   suffix,
   ...props
 }: Props): ReactNode {
+  const labelId = useId();
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View style={styles.row}>
       <Spread>
-        <Text weight="medium" style={styles.label}>
+        <Text nativeID={labelId} weight="medium" style={styles.label}>
           {props.label}
         </Text>
-        <View style={styles.field}>
-          <TextInput {...props} style={styles.input} />
+        <View style={[styles.field, { flexBasis: 108 * fontScale }]}>
+          <TextInput
+            {...props}
+            aria-labelledby={labelId}
+            style={styles.input}
+          />
           {typeof suffix === 'string' ? (
             <Text color="textSecondary">{suffix}</Text>
           ) : (
@@ -50,11 +57,12 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, paddingVertical: 14 },
   field: {
     alignItems: 'center',
-    flexBasis: 140,
+
     flexDirection: 'row',
     flexGrow: 1,
     gap: 6,
   },
-  input: { flex: 1, textAlign: 'right' },
+  // On Android, a drag that starts on a right-aligned input does not scroll.
+  input: { flex: 1, textAlign: Platform.OS === 'android' ? 'left' : 'right' },
   warning: { paddingBottom: 8 },
 });

@@ -14,7 +14,7 @@ import { FieldError } from './FieldError';
 import { TextInput } from './TextInput';
 import type { FieldProps } from './useForm';
 
-const INPUT_WIDTH = 68;
+const INPUT_WIDTH = 60;
 
 interface Props extends FieldProps {
   /** Decides the stepper's step. */

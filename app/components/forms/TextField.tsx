@@ -1,12 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '@app/theme/metrics';
 import { useAppTheme } from '@app/theme/ThemeContext';
 
 import { Box } from '../Box';
-import { GroupLabel } from '../rows/Section';
 import { useControlBackground } from '../SurfaceContext';
+import { Caption } from '../Text';
 import { FieldError } from './FieldError';
 import { TextInput, type TextInputProps } from './TextInput';
 
@@ -53,10 +53,15 @@ export function FramedInput({
 }
 
 export function TextField(props: FramedInputProps): ReactNode {
+  // TalkBack drops the aria-label of an input that has a value or a placeholder.
+  const labelId = useId();
+
   return (
     <View>
-      <GroupLabel title={props.label} />
-      <FramedInput {...props} />
+      <Caption nativeID={labelId} weight="semibold" style={styles.label}>
+        {props.label}
+      </Caption>
+      <FramedInput {...props} aria-labelledby={labelId} />
     </View>
   );
 }
@@ -71,4 +76,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
   },
   input: { flex: 1 },
+  label: { paddingBottom: 6, paddingHorizontal: 4, paddingTop: 4 },
 });

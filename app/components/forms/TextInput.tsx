@@ -1,4 +1,10 @@
-import { type ReactNode, useContext } from 'react';
+import {
+  type ComponentRef,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
 import {
   StyleSheet,
   TextInput as NativeTextInput,
@@ -10,11 +16,29 @@ import { MIN_TOUCH_SIZE } from '@app/theme/metrics';
 import { useAppTheme } from '@app/theme/ThemeContext';
 import { type TextVariant, TYPE_SCALE } from '@app/theme/typography';
 
-import { CurrentSheetContext } from '../sheets/sheetContexts';
+import {
+  CurrentSheetContext,
+  IsSheetSettledContext,
+} from '../sheets/sheetContexts';
 
 export interface TextInputProps extends NativeTextInputProps {
   label: string;
   variant?: TextVariant;
+}
+
+/**
+ * Focuses after the sheet has opened. The native autoFocus ignores
+ * selectTextOnFocus on iOS, and races the previous sheet's keyboard on Android.
+ */
+function SheetTextInput({ autoFocus, ...props }: NativeTextInputProps) {
+  const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
+  const isSheetSettled = useContext(IsSheetSettledContext);
+
+  useEffect(() => {
+    if (autoFocus && isSheetSettled) inputRef.current?.focus();
+  }, [autoFocus, isSheetSettled]);
+
+  return <BottomSheetTextInput {...props} ref={inputRef} />;
 }
 
 /** A themed input without a frame. */
@@ -26,7 +50,7 @@ export function TextInput({
 }: TextInputProps): ReactNode {
   const { colors, isDark } = useAppTheme();
   const Input = useContext(CurrentSheetContext)
-    ? BottomSheetTextInput
+    ? SheetTextInput
     : NativeTextInput;
   // A lineHeight misaligns the text of a single-line input on iOS.
   const { fontFamily, fontSize } = TYPE_SCALE[variant];

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Swipeable, {
   type SwipeableMethods,
@@ -35,6 +35,8 @@ export function DeletableRow({
   const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipingRef = useRef(false);
+  const [deletionCount, setDeletionCount] = useState(0);
+  const { width } = useWindowDimensions();
 
   // FlashList reuses a swiped row for another item.
   useEffect(() => {
@@ -42,13 +44,23 @@ export function DeletableRow({
     isSwipingRef.current = false;
   }, [itemId]);
 
+  function handleSwipe() {
+    // An opened Swipeable intercepts taps even after reset, so it is remounted.
+    setDeletionCount(deletionCount + 1);
+    isSwipingRef.current = false;
+    onDelete();
+  }
+
   function handlePress() {
     if (!isSwipingRef.current) onPress();
   }
 
   return (
     <Swipeable
+      key={deletionCount}
       ref={swipeableRef}
+      // Leaves a rightward drag to the iOS back gesture.
+      dragOffsetFromLeftEdge={width}
       renderRightActions={renderDeleteBackground}
       rightThreshold={DELETE_DISTANCE}
       onSwipeableOpenStartDrag={() => {
@@ -57,7 +69,7 @@ export function DeletableRow({
       onSwipeableClose={() => {
         isSwipingRef.current = false;
       }}
-      onSwipeableOpen={onDelete}
+      onSwipeableWillOpen={handleSwipe}
     >
       <Box background="surface">
         <Row

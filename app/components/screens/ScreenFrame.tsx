@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,13 +9,14 @@ import { useAppTheme } from '@app/theme/ThemeContext';
 
 import { Banner } from '../Banner';
 import { Box } from '../Box';
+import { HasOpenSheetContext } from '../sheets/sheetContexts';
 import { SurfaceContext } from '../SurfaceContext';
 import { Snackbar } from './Snackbar';
 
 export interface ScreenContentProps {
   /** Controls that stay below the header while the content scrolls. */
   toolbar?: ReactNode;
-  /** Content of the bar at the bottom, which stays above the keyboard. */
+  /** Content of the bar at the bottom, which stays above the keyboard. Null while it is hidden. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -37,13 +38,15 @@ export function ScreenFrame({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const hasWriteFailure = useAppSelector(state => state.status.hasWriteFailure);
+  const hasOpenSheet = useContext(HasOpenSheetContext);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={!hasOpenSheet}
       // The keyboard covers the footer's safe-area padding.
-      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      keyboardVerticalOffset={footer === undefined ? 0 : -bottomInset}
       style={[
         styles.fill,
         {

@@ -16,6 +16,7 @@ export function ScrollContent({
 }): ReactNode {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >

@@ -1,5 +1,5 @@
 import { type ReactNode, useContext, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -10,6 +10,7 @@ import { dismissNotice } from '@app/redux/statusSlice';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '@app/theme/metrics';
 
 import { Box } from '../Box';
+import { announceMessage } from '../hooks/useAnnouncement';
 import { HasOpenSheetContext } from '../sheets/sheetContexts';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -27,7 +28,7 @@ export function Snackbar({ bottomInset }: { bottomInset: number }): ReactNode {
 
   useEffect(() => {
     if (!notice) return;
-    AccessibilityInfo.announceForAccessibility(notice.message);
+    announceMessage(notice.message);
     const timer = setTimeout(
       () => dispatch(dismissNotice()),
       NOTICE_DURATION_MS,
@@ -37,7 +38,7 @@ export function Snackbar({ bottomInset }: { bottomInset: number }): ReactNode {
 
   function handleUndoPress() {
     dispatch(undoOperation());
-    AccessibilityInfo.announceForAccessibility(t('common.undone'));
+    announceMessage(t('common.undone'));
   }
 
   if (!notice) return null;

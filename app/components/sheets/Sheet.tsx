@@ -33,7 +33,11 @@ import { Box } from '../Box';
 import { IconButton } from '../IconButton';
 import { Caption, Text } from '../Text';
 import { SheetBody } from './SheetBody';
-import { HasOpenSheetContext, useCurrentSheet } from './sheetContexts';
+import {
+  HasOpenSheetContext,
+  IsSheetSettledContext,
+  useCurrentSheet,
+} from './sheetContexts';
 
 const ANIMATION_CONFIG = {
   duration: ANIMATION_DURATION_MS,
@@ -76,6 +80,7 @@ export function Sheet({
   const hasOpenSheet = useContext(HasOpenSheetContext);
   const bottomSheetRef = useRef<BottomSheet>(null);
   const titleRef = useRef<NativeText>(null);
+  const [isSettled, setIsSettled] = useState(false);
   const [openerRef] = useState(getLastPressedView);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -100,6 +105,12 @@ export function Sheet({
     if (isClosing) bottomSheetRef.current?.forceClose();
     if (!hasOpenSheet) moveAccessibilityFocus(openerRef);
   }, [isClosing, hasOpenSheet, openerRef]);
+
+  function handleIndexChange(index: number) {
+    if (index < 0 || isSettled) return;
+    moveAccessibilityFocus(titleRef);
+    setIsSettled(true);
+  }
 
   return (
     <View
@@ -137,7 +148,7 @@ export function Sheet({
         activeOffsetY={[-8, 8]}
         keyboardBlurBehavior="restore"
         topInset={insets.top + 12}
-        onChange={index => index === 0 && moveAccessibilityFocus(titleRef)}
+        onChange={handleIndexChange}
         onClose={() => !isClosing && closeSheet()}
       >
         <SheetBody footer={footer}>
@@ -156,7 +167,9 @@ export function Sheet({
               onPress={requestClose}
             />
           </View>
-          {children}
+          <IsSheetSettledContext value={isSettled}>
+            {children}
+          </IsSheetSettledContext>
         </SheetBody>
       </BottomSheet>
     </View>

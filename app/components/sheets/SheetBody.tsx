@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState, useSyncExternalStore } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,14 @@ import { SurfaceContext } from '../SurfaceContext';
 
 const SPACING = 12;
 const BUTTON_HEIGHT = 50;
+
+function subscribeToKeyboard(listener: () => void) {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach(subscription => subscription.remove());
+}
 
 /** A sheet's scrolling content, with its footer fixed on top of it. */
 export function SheetBody({
@@ -23,11 +31,20 @@ export function SheetBody({
   const [footerHeight, setFooterHeight] = useState(
     SPACING + BUTTON_HEIGHT + bottomPadding,
   );
+  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () =>
+    Keyboard.isVisible(),
+  );
 
   return (
     <SurfaceContext value>
       <View style={styles.body}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          // Makes the system scroll a focused field clear of the footer.
+          style={{
+            marginBottom: footer && isKeyboardVisible ? footerHeight : 0,
+          }}
+        >
           <View
             style={[
               styles.content,

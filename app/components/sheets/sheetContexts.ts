@@ -10,6 +10,8 @@ interface SheetState {
 
 export const OpenSheetContext = createContext<OpenSheet | undefined>(undefined);
 export const HasOpenSheetContext = createContext(false);
+/** True once the enclosing sheet has finished sliding in. */
+export const IsSheetSettledContext = createContext(false);
 export const CurrentSheetContext = createContext<SheetState | undefined>(
   undefined,
 );

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export function announceMessage(message: string): void {
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Reads `message` aloud whenever it changes. iOS has no live regions. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) announceMessage(message);
+  }, [message]);
+}
