@@ -1,6 +1,10 @@
 import { buildListItem, buildProduct } from '@test/factories';
 
-import { groupByCategory, learnCategoryOrder } from './aisleOrder';
+import {
+  groupByCategory,
+  groupListRows,
+  learnCategoryOrder,
+} from './aisleOrder';
 
 describe('groupByCategory', () => {
   const rows = [undefined, 'Zoo', 'dairy', 'Épices', 'produce', 'dairy'].map(
@@ -32,6 +36,26 @@ describe('groupByCategory', () => {
       'Épices',
       undefined,
     ]);
+  });
+});
+
+describe('groupListRows', () => {
+  const rows = [
+    { id: 'unchecked', checked: false },
+    { id: 'earlier', checked: true, checkedAt: '2027-01-09T10:00:00.000Z' },
+    { id: 'later', checked: true, checkedAt: '2027-01-09T10:01:00.000Z' },
+  ].map(fields => ({ item: buildListItem(fields), product: buildProduct() }));
+
+  it('puts the latest check-off first in the cart', () => {
+    const { cartRows } = groupListRows(rows, [], [], 'en');
+
+    expect(cartRows.map(row => row.item.id)).toEqual(['later', 'earlier']);
+  });
+
+  it('keeps an exiting row in its category', () => {
+    const [group] = groupListRows(rows, ['later'], [], 'en').categoryGroups;
+
+    expect(group.rows.map(row => row.item.id)).toEqual(['unchecked', 'later']);
   });
 });
 

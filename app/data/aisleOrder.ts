@@ -1,8 +1,9 @@
 import groupBy from 'lodash-es/groupBy';
+import orderBy from 'lodash-es/orderBy';
+import partition from 'lodash-es/partition';
 import sortBy from 'lodash-es/sortBy';
-import union from 'lodash-es/union';
 
-import { BUILT_IN_CATEGORIES } from './categories';
+import { BUILT_IN_CATEGORIES, isBuiltInCategory } from './categories';
 import type { ListRow } from './listTotals';
 import { getCollator } from './text';
 
@@ -17,7 +18,7 @@ export function completeCategoryOrder(
   storeOrder: readonly string[],
   categories: readonly string[],
 ): string[] {
-  return union(storeOrder, BUILT_IN_CATEGORIES, categories);
+  return [...new Set([...storeOrder, ...BUILT_IN_CATEGORIES, ...categories])];
 }
 
 /** Rows keep their order within a group. */
@@ -29,17 +30,34 @@ export function groupByCategory(
   const rowsByCategory = new Map(
     Object.entries(groupBy(rows, row => row.product.category ?? '')),
   );
-  const usedCategories = [...rowsByCategory.keys()]
-    .filter(Boolean)
+  const customCategories = [...rowsByCategory.keys()]
+    .filter(category => category !== '' && !isBuiltInCategory(category))
     .sort(getCollator(locale).compare);
 
   return [
-    ...completeCategoryOrder(storeOrder, usedCategories),
+    ...completeCategoryOrder(storeOrder, customCategories),
     undefined,
   ].flatMap(category => {
     const groupRows = rowsByCategory.get(category ?? '');
     return groupRows ? { category, rows: groupRows } : [];
   });
+}
+
+/** The cart is ordered by check-off, latest first. A checked row in `exitingIds` stays in its category. */
+export function groupListRows(
+  rows: readonly ListRow[],
+  exitingIds: readonly string[],
+  storeOrder: readonly string[],
+  locale: string,
+): { categoryGroups: CategoryGroup[]; cartRows: ListRow[] } {
+  const [cartRows, uncheckedRows] = partition(
+    rows,
+    ({ item }) => item.checked && !exitingIds.includes(item.id),
+  );
+  return {
+    categoryGroups: groupByCategory(uncheckedRows, storeOrder, locale),
+    cartRows: orderBy(cartRows, row => row.item.checkedAt, 'desc'),
+  };
 }
 
 /** The median ignores a walk back for one forgotten item. */

@@ -4,6 +4,7 @@ import {
   getExpiryWarningDays,
   getRestockAmount,
   getRoundedRestockAmount,
+  groupStockRows,
   isLowStock,
   type StockRow,
 } from './inventory';
@@ -86,5 +87,33 @@ describe('getExpiryWarningDays', () => {
     const item = buildInventoryItem({ quantity: 0, expiryDate: TODAY });
 
     expect(getExpiryWarningDays(item, TODAY)).toBeUndefined();
+  });
+});
+
+describe('groupStockRows', () => {
+  const [milk, oatMilk, rice] = [
+    { name: 'Milk', location: 'fridge', quantity: 0 },
+    { name: 'Oat milk', location: 'pantry', quantity: 2 },
+    { name: 'Rice', location: 'pantry', quantity: 1 },
+  ].map(({ name, ...fields }) => ({
+    item: buildInventoryItem(fields),
+    product: buildProduct({ name }),
+  }));
+  const rows = [milk, oatMilk, rice];
+
+  it('lists a low row apart from its location', () => {
+    expect(groupStockRows(rows, { query: '' }, isLowStock)).toEqual({
+      rowCount: 3,
+      lowRows: [milk],
+      rowsByLocation: new Map([['pantry', [oatMilk, rice]]]),
+    });
+  });
+
+  it.each([
+    [{ query: 'milk' }, 2],
+    [{ query: '', location: 'pantry' }, 2],
+    [{ query: 'milk', location: 'pantry' }, 1],
+  ])('counts the rows that match %j', (filter, rowCount) => {
+    expect(groupStockRows(rows, filter, isLowStock).rowCount).toBe(rowCount);
   });
 });

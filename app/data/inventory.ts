@@ -1,8 +1,12 @@
+import groupBy from 'lodash-es/groupBy';
+import partition from 'lodash-es/partition';
+
 import { countDaysBetween } from './dates';
 import { addDecimals, subtractDecimals } from './decimal';
 import type { InventoryItem, Product } from './entities';
 import { getDefaultLocation } from './locations';
 import type { ProductCandidate } from './products';
+import { createProductMatcher } from './productSearch';
 import {
   type Amount,
   convertQuantity,
@@ -35,6 +39,28 @@ function getQuantityInDefaultUnit({ item, product }: StockRow): number {
 
 export function isLowStock(row: StockRow): boolean {
   return getQuantityInDefaultUnit(row) <= (row.product.lowStockThreshold ?? 0);
+}
+
+/** The rows that match `filter`: the low ones, and the others by location. */
+export function groupStockRows(
+  allRows: readonly StockRow[],
+  { query, location }: { query: string; location?: string },
+  isInLowGroup: (row: StockRow) => boolean,
+): {
+  rowCount: number;
+  lowRows: StockRow[];
+  rowsByLocation: ReadonlyMap<string, StockRow[]>;
+} {
+  const isMatch = createProductMatcher(query);
+  const rows = allRows.filter(
+    ({ item, product }) =>
+      (!location || item.location === location) && (!query || isMatch(product)),
+  );
+  const [lowRows, otherRows] = partition(rows, isInLowGroup);
+  const rowsByLocation = new Map(
+    Object.entries(groupBy(otherRows, row => row.item.location)),
+  );
+  return { rowCount: rows.length, lowRows, rowsByLocation };
 }
 
 /** The unit that stock of `product` is added in. */

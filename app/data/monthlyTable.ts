@@ -1,6 +1,11 @@
+import dropRight from 'lodash-es/dropRight';
+import findLast from 'lodash-es/findLast';
+import partition from 'lodash-es/partition';
 import sortedLastIndexBy from 'lodash-es/sortedLastIndexBy';
+import takeWhile from 'lodash-es/takeWhile';
 
 import { getMonth } from './dates';
+import { hasSameElements } from './hasSameElements';
 
 export interface DatedRecord {
   id: string;
@@ -35,7 +40,7 @@ export function countRecords(table: MonthlyTable<DatedRecord>): number {
   return Object.values(table).reduce((sum, records) => sum + records.length, 0);
 }
 
-/** Searches the newest month first, where the records of an open trip are. */
+/** Searches the newest records first, which are those of an open trip. */
 export function findRecord<Entry extends DatedRecord>(
   table: MonthlyTable<Entry>,
   recordId: string | undefined,
@@ -43,7 +48,7 @@ export function findRecord<Entry extends DatedRecord>(
   if (recordId === undefined) return undefined;
 
   for (const month of listMonths(table).reverse()) {
-    const record = table[month]?.find(({ id }) => id === recordId);
+    const record = findLast(table[month], ({ id }) => id === recordId);
     if (record) return record;
   }
   return undefined;
@@ -71,16 +76,6 @@ export function buildProductIndex<Entry extends DatedRecord>(
   return index;
 }
 
-function hasSameElements(
-  first: readonly unknown[],
-  second: readonly unknown[],
-): boolean {
-  return (
-    first.length === second.length &&
-    first.every((element, index) => element === second[index])
-  );
-}
-
 /**
  * Equals `buildProductIndex(table)`. If only one month differs from
  * `previous.table`, the histories of unaffected products keep their identity.
@@ -96,26 +91,32 @@ export function updateProductIndex<Entry extends DatedRecord>(
   if (month === undefined) return previous.index;
   if (otherChangedMonths.length > 0) return buildProductIndex(table);
 
-  const previousMonthIndex = buildProductIndex({
-    [month]: previous.table[month] ?? [],
+  // Most changes append a record, so the records that lead both versions are skipped.
+  const previousRecords = previous.table[month] ?? [];
+  const records = table[month] ?? [];
+  const sharedCount = takeWhile(
+    records,
+    (record, recordIndex) => record === previousRecords[recordIndex],
+  ).length;
+  const removed = buildProductIndex({
+    [month]: previousRecords.slice(sharedCount),
   });
-  const monthIndex = buildProductIndex({ [month]: table[month] ?? [] });
-  const productIds = new Set([
-    ...previousMonthIndex.keys(),
-    ...monthIndex.keys(),
-  ]);
+  const added = buildProductIndex({ [month]: records.slice(sharedCount) });
 
   const index = new Map(previous.index);
-  for (const productId of productIds) {
-    const records = getHistory(monthIndex, productId);
-    if (hasSameElements(records, getHistory(previousMonthIndex, productId)))
-      continue;
+  for (const productId of new Set([...removed.keys(), ...added.keys()])) {
+    const removedRecords = getHistory(removed, productId);
+    const addedRecords = getHistory(added, productId);
+    if (hasSameElements(addedRecords, removedRecords)) continue;
 
-    const previousHistory = getHistory(previous.index, productId);
+    const [recordsThroughMonth, laterRecords] = partition(
+      getHistory(previous.index, productId),
+      record => getMonth(record.date) <= month,
+    );
     const history = [
-      ...previousHistory.filter(record => getMonth(record.date) < month),
-      ...records,
-      ...previousHistory.filter(record => getMonth(record.date) > month),
+      ...dropRight(recordsThroughMonth, removedRecords.length),
+      ...addedRecords,
+      ...laterRecords,
     ];
     if (history.length > 0) index.set(productId, history);
     else index.delete(productId);

@@ -77,16 +77,19 @@ function isActiveStore(store: Store | undefined): boolean {
   return store !== undefined && !store.deleted;
 }
 
-/** The unit that ranks the most stores. A tie goes to `preferredUnit`. */
+/** The unit that ranks the most stores. A tie goes to the preferred unit. */
 function getComparisonUnit(
   product: Product,
   history: PriceHistory,
   stores: Record<string, Store>,
-  preferredUnit: Unit,
-): Unit {
-  const units = uniq([preferredUnit, ...history.map(({ unit }) => unit)]);
-  if (units.length === 1) return preferredUnit;
+): Unit | undefined {
+  const latestRecord = history.at(-1);
+  if (!latestRecord) return undefined;
 
+  const preferredUnit = getPreferredUnit(product, latestRecord);
+  if (history.every(({ unit }) => unit === preferredUnit)) return preferredUnit;
+
+  const units = uniq([preferredUnit, ...history.map(({ unit }) => unit)]);
   const records = history.filter(({ storeId = '' }) =>
     isActiveStore(stores[storeId]),
   );
@@ -95,24 +98,44 @@ function getComparisonUnit(
   return maxBy(units, countStores) ?? preferredUnit;
 }
 
-function isRanked({
-  store,
-  isComparable,
-}: Omit<StorePrice, 'isCheapest'>): boolean {
+function isRanked({ store, isComparable }: StorePrice): boolean {
   return isComparable && isActiveStore(store);
 }
 
-/** Cheapest first, unranked last. `isCheapest` needs two ranked stores. */
+/** The active stores with the lowest latest price. Empty unless two are ranked. */
+export function findCheapestStoreIds(
+  product: Product,
+  history: PriceHistory,
+  stores: Record<string, Store>,
+): string[] {
+  const unit = getComparisonUnit(product, history, stores);
+  if (!unit) return [];
+
+  const latestPrices = new Map<string, number>();
+  history.forEach(record => {
+    const { storeId = '' } = record;
+    const unitPrice = convertPrice(record, unit, product.packageSize);
+    if (unitPrice !== undefined && isActiveStore(stores[storeId]))
+      latestPrices.set(storeId, unitPrice);
+  });
+  if (latestPrices.size < 2) return [];
+
+  const lowestPrice = Math.min(...latestPrices.values());
+  return [...latestPrices.keys()].filter(
+    storeId => latestPrices.get(storeId) === lowestPrice,
+  );
+}
+
+/** Cheapest first, unranked last. */
 export function rankStorePrices(
   product: Product,
   history: PriceHistory,
   stores: Record<string, Store>,
 ): StorePrice[] {
-  const latestRecord = history.at(-1);
-  if (!latestRecord) return [];
+  const unit = getComparisonUnit(product, history, stores);
+  if (!unit) return [];
 
-  const preferredUnit = getPreferredUnit(product, latestRecord);
-  const unit = getComparisonUnit(product, history, stores, preferredUnit);
+  const cheapestStoreIds = findCheapestStoreIds(product, history, stores);
   const historyByStoreId = groupBy(history, record => record.storeId ?? '');
   const storePrices = Object.entries(historyByStoreId).flatMap(
     ([storeId, storeHistory]) => {
@@ -121,25 +144,17 @@ export function rankStorePrices(
       const storeUnit = isComparable ? unit : storeHistory.at(-1)?.unit;
       const records = convertHistory(storeHistory, storeUnit ?? unit, product);
       const latest = records.at(-1);
+      const isCheapest = cheapestStoreIds.includes(storeId);
       return latest
-        ? { store: stores[storeId], records, latest, isComparable }
+        ? { store: stores[storeId], records, latest, isComparable, isCheapest }
         : [];
     },
   );
 
-  const rankedPrices = storePrices
-    .filter(isRanked)
-    .map(({ latest }) => latest.unitPrice);
-  const lowestPrice =
-    rankedPrices.length > 1 ? Math.min(...rankedPrices) : undefined;
   return sortBy(storePrices, [
     storePrice => !isRanked(storePrice),
     storePrice => storePrice.latest.unitPrice,
-  ]).map(storePrice => ({
-    ...storePrice,
-    isCheapest:
-      isRanked(storePrice) && storePrice.latest.unitPrice === lowestPrice,
-  }));
+  ]);
 }
 
 /** Unrounded. */

@@ -1,23 +1,29 @@
+import flatten from 'lodash-es/flatten';
+
 import type { Product } from './entities';
 import { memoizeByReference } from './memoizeByReference';
+import { sortByUseCount } from './products';
 import { getSearchKey } from './text';
 
 const getProductSearchKey = memoizeByReference((product: Product) =>
   getSearchKey(`${product.name} ${product.brand ?? ''}`),
 );
 
+function createKeyMatcher(query: string): (searchKey: string) => boolean {
+  const words = getSearchKey(query).split(' ');
+  return searchKey => words.every(word => searchKey.includes(word));
+}
+
 /** Matches a product whose name and brand contain every word of `query`. */
 export function createProductMatcher(
   query: string,
 ): (product: Product) => boolean {
-  const words = getSearchKey(query).split(' ').filter(Boolean);
-  return product =>
-    words.every(word => getProductSearchKey(product).includes(word));
+  const isMatch = createKeyMatcher(query);
+  return product => isMatch(getProductSearchKey(product));
 }
 
 /** 0 for a name prefix, 1 for a word prefix, 2 for any other match. */
-function getMatchRank(product: Product, queryKey: string): number {
-  const searchKey = getProductSearchKey(product);
+function getMatchRank(searchKey: string, queryKey: string): number {
   if (searchKey.startsWith(queryKey)) return 0;
   return searchKey.includes(` ${queryKey}`) ? 1 : 2;
 }
@@ -28,15 +34,14 @@ export function searchProducts(
   query: string,
 ): Product[] {
   const queryKey = getSearchKey(query);
-  return products
-    .filter(createProductMatcher(query))
-    .map(product => ({ product, rank: getMatchRank(product, queryKey) }))
-    .sort(
-      (first, second) =>
-        first.rank - second.rank ||
-        second.product.useCount - first.product.useCount,
-    )
-    .map(({ product }) => product);
+  const isMatch = createKeyMatcher(query);
+  const matchesByRank: Product[][] = [[], [], []];
+  products.forEach(product => {
+    const searchKey = getProductSearchKey(product);
+    if (isMatch(searchKey))
+      matchesByRank[getMatchRank(searchKey, queryKey)]?.push(product);
+  });
+  return flatten(matchesByRank.map(sortByUseCount));
 }
 
 /** The range of `name` that matches `query`, for highlighting. */

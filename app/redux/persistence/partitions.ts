@@ -1,4 +1,5 @@
 import type { RawTables } from '@app/data/migrations';
+import { getTableKeys } from '@app/data/tableEntries';
 
 import type { PersistedState } from '../rootReducer';
 
@@ -51,10 +52,14 @@ export function findChangedPartitionKeys(
     const table = tables[tableName] ?? {};
     if (previousTable === table) continue;
 
-    Object.keys(table)
-      .concat(Object.keys(previousTable))
-      .filter(entryKey => previousTable[entryKey] !== table[entryKey])
-      .forEach(entryKey => partitionKeys.add(tableName + getSuffix(entryKey)));
+    const changedKeys = getTableKeys(table).filter(
+      entryKey => previousTable[entryKey] !== table[entryKey],
+    );
+    const removedKeys = getTableKeys(previousTable).filter(
+      entryKey => !(entryKey in table),
+    );
+    for (const entryKey of [...changedKeys, ...removedKeys])
+      partitionKeys.add(tableName + getSuffix(entryKey));
   }
   return partitionKeys;
 }
@@ -67,7 +72,7 @@ export function serializePartition(
   const suffix = partitionKey.slice(tableName.length);
   const table = tables[tableName] ?? {};
   const getSuffix = SUFFIX_GETTERS[tableName];
-  const entryKeys = Object.keys(table).filter(
+  const entryKeys = getTableKeys(table).filter(
     entryKey => getSuffix?.(entryKey) === suffix,
   );
   return JSON.stringify(

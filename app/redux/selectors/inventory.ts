@@ -1,9 +1,10 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 
 import type { InventoryItem, Product } from '@app/data/entities';
+import { hasSameElements } from '@app/data/hasSameElements';
 import { isLowStock, type StockRow } from '@app/data/inventory';
 import { BUILT_IN_LOCATIONS } from '@app/data/locations';
+import { getTableKeys } from '@app/data/tableEntries';
 import { sortByName } from '@app/data/text';
 
 import type { RootState } from '../rootReducer';
@@ -34,20 +35,24 @@ function joinStockRows(
   products: Product[],
   inventory: Record<string, InventoryItem>,
 ): StockRow[] {
-  return products.flatMap(product => {
-    const item = inventory[product.id];
-    return item ? getStockRow(item, product) : [];
-  });
+  return products
+    .map(product => {
+      const item = inventory[product.id];
+      return item && getStockRow(item, product);
+    })
+    .filter(row => row !== undefined);
 }
 
 /** Keeps its identity when only quantities change, so they cause no new sort. */
 const selectStockedProducts = createSelector(
   [selectInventoryTable, selectProductTable],
   (inventory, products) =>
-    Object.keys(inventory).flatMap(productId => products[productId] ?? []),
+    getTableKeys(inventory)
+      .map(productId => products[productId])
+      .filter(product => product !== undefined),
   {
     memoize: lruMemoize,
-    memoizeOptions: { resultEqualityCheck: shallowEqual },
+    memoizeOptions: { resultEqualityCheck: hasSameElements },
   },
 );
 

@@ -56,13 +56,13 @@ export const selectListRows = createSelector(
     selectCurrency,
   ],
   (items, products, priceIndex, storeId, currency) =>
-    items.flatMap(item => {
-      const product = products[item.productId];
-      const history = getHistory(priceIndex, item.productId);
-      return product
-        ? getListRow(item, product, history, storeId, currency)
-        : [];
-    }),
+    items
+      .map(item => {
+        const product = products[item.productId];
+        const history = getHistory(priceIndex, item.productId);
+        return product && getListRow(item, product, history, storeId, currency);
+      })
+      .filter(row => row !== undefined),
 );
 
 export const selectListSummary = createSelector(

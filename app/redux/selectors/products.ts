@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { rankProductsToBuyAgain } from '@app/data/buyAgain';
 import { isBuiltInCategory } from '@app/data/categories';
 import type { Product } from '@app/data/entities';
+import { getTableValues } from '@app/data/tableEntries';
 import { getCollator } from '@app/data/text';
 
 import type { RootState } from '../rootReducer';
@@ -12,7 +13,7 @@ import { selectProductTable, selectPurchaseTable } from './tables';
 const BUY_AGAIN_COUNT = 20;
 
 export const selectProducts = createSelector([selectProductTable], products =>
-  Object.values(products),
+  getTableValues(products),
 );
 
 export function selectProduct(

@@ -5,6 +5,7 @@ import type { Store } from '@app/data/entities';
 import type { ListRow } from '@app/data/listTotals';
 import { getHistory } from '@app/data/monthlyTable';
 import {
+  findCheapestStoreIds,
   getComparisonStartDate,
   getRecordsSince,
   type PriceHistory,
@@ -13,7 +14,7 @@ import { compareStores, quoteRow } from '@app/data/storeComparison';
 import { sortByName } from '@app/data/text';
 
 import type { RootState } from '../rootReducer';
-import { getStorePrices, selectPriceIndex } from './history';
+import { selectPriceIndex } from './history';
 import { selectList, selectListRows } from './lists';
 import { selectProducts } from './products';
 import {
@@ -54,17 +55,21 @@ export function selectStorePriceCount(
     .filter(record => record.storeId === storeId).length;
 }
 
+const getCheapestStoreIds = weakMapMemoize(findCheapestStoreIds);
+
 /** The number of products that each store is cheapest for, by store id. */
 export const selectCheapestProductCounts = createSelector(
   [selectProducts, selectPriceIndex, selectStoreTable],
-  (products, priceIndex, stores) => {
-    const cheapestPrices = products
-      .flatMap(product =>
-        getStorePrices(product, getHistory(priceIndex, product.id), stores),
-      )
-      .filter(({ isCheapest }) => isCheapest);
-    return countBy(cheapestPrices, ({ store }) => store?.id);
-  },
+  (products, priceIndex, stores) =>
+    countBy(
+      products.flatMap(product =>
+        getCheapestStoreIds(
+          product,
+          getHistory(priceIndex, product.id),
+          stores,
+        ),
+      ),
+    ),
 );
 
 const getQuotedRow = weakMapMemoize(

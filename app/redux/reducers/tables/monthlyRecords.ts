@@ -1,3 +1,5 @@
+import { freeze } from '@reduxjs/toolkit';
+
 import { getMonth } from '@app/data/dates';
 import type { PriceRecord, UserData } from '@app/data/entities';
 import { assertCountWithinLimit } from '@app/data/limits';
@@ -16,7 +18,8 @@ function updateMonth<Entry extends DatedRecord>(
   updateRecords: (records: Entry[]) => Entry[],
 ): void {
   const records = updateRecords(readDraft(table[month] ?? []));
-  if (records.length > 0) table[month] = records;
+  // Immer would visit every record of an array that is not frozen.
+  if (records.length > 0) table[month] = freeze(records);
   else delete table[month];
 }
 

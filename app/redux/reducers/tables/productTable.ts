@@ -5,6 +5,7 @@ import {
   findProductByName,
   type ProductCandidate,
 } from '@app/data/products';
+import { getTableKeys } from '@app/data/tableEntries';
 import { getNameKey } from '@app/data/text';
 
 import { readDraft } from './readDraft';
@@ -44,7 +45,7 @@ export function createProductResolver(userData: UserData): ProductResolver {
     const product =
       createdProducts.get(nameKey) ?? createProduct(candidate, newProductId);
     createdProducts.set(nameKey, product);
-    savedCount ??= Object.keys(savedProducts).length;
+    savedCount ??= getTableKeys(savedProducts).length;
     assertCountWithinLimit('products', savedCount + createdProducts.size);
     userData.products[product.id] = product;
     return product;

@@ -1,0 +1,10 @@
+/** Compares by reference, in order. */
+export function hasSameElements(
+  first: readonly unknown[],
+  second: readonly unknown[],
+): boolean {
+  return (
+    first.length === second.length &&
+    first.every((element, index) => element === second[index])
+  );
+}
