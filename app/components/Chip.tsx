@@ -53,7 +53,11 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchArea: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  touchArea: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 6,
+  },
   chip: {
     alignItems: 'center',
     borderRadius: RADII.pill,
