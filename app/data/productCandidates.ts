@@ -1,11 +1,10 @@
+import memoize from 'lodash-es/memoize';
 import uniqBy from 'lodash-es/uniqBy';
+import upperFirst from 'lodash-es/upperFirst';
 
-import {
-  type CatalogProduct,
-  getCommonCatalogProducts,
-  searchCatalog,
-} from './catalog/catalog';
+import { getCommonCatalogProducts, searchCatalog } from './catalog/catalog';
 import type { Classification } from './catalog/catalogEntries';
+import { getCatalogNames } from './catalog/catalogNames';
 import { classifyProduct } from './catalog/classifyProduct';
 import { isBuiltInCategory } from './categories';
 import type { Product } from './entities';
@@ -60,21 +59,27 @@ function toCandidate(
   };
 }
 
-function getUnsavedCandidates(
-  entries: CatalogProduct[],
-  products: ProductTable,
-  market: Market,
-): ProductCandidate[] {
-  return entries
-    .filter(entry => !findProductByName(products, entry.name))
-    .map(entry => toCandidate(entry.name, entry, market));
-}
+const indexCatalogNames = memoize(
+  (language: Language) =>
+    new Map(
+      getCatalogNames(language).map(({ text }) => [
+        getNameKey(text),
+        upperFirst(text),
+      ]),
+    ),
+);
 
+/** A catalog name gets the catalog's capitalization. Any other stays as typed. */
 export function createCandidate(
   name: string,
   market: Market,
 ): ProductCandidate {
-  return toCandidate(name, classifyProduct(name, market.language), market);
+  const catalogName = indexCatalogNames(market.language).get(getNameKey(name));
+  return toCandidate(
+    catalogName ?? name,
+    classifyProduct(name, market.language),
+    market,
+  );
 }
 
 export function searchCandidates(
@@ -90,7 +95,12 @@ export function searchCandidates(
     searchCatalog(name, market.language).slice(0, MAX_CATALOG_RESULT_COUNT),
     'name',
   );
-  const catalogResults = getUnsavedCandidates(catalogEntries, products, market);
+  // The catalog also matches inflections, which the search of saved names misses.
+  const catalogResults = catalogEntries.map(
+    entry =>
+      findProductByName(products, entry.name) ??
+      toCandidate(entry.name, entry, market),
+  );
 
   const savedMatch = findProductByName(products, name);
   const exactMatch =
@@ -118,11 +128,9 @@ export function getQuickPickCandidates(
   const freeSlotCount = QUICK_PICK_COUNT - quickPicks.length;
   if (freeSlotCount <= 0) return quickPicks;
 
-  const commonCandidates = getUnsavedCandidates(
-    getCommonCatalogProducts(market.language),
-    products,
-    market,
-  );
+  const commonCandidates = getCommonCatalogProducts(market.language)
+    .filter(entry => !findProductByName(products, entry.name))
+    .map(entry => toCandidate(entry.name, entry, market));
   return [...quickPicks, ...commonCandidates.slice(0, freeSlotCount)];
 }
 
