@@ -63,6 +63,11 @@ export function PurchasePriceSheet({
     kind: PriceInput['kind'];
     storeId?: string;
   }) {
+    if (paidPrice)
+      return formatPriceInput(
+        resolvePriceInput(paidPrice, purchase, currency)[kind],
+      );
+
     const lastPrice = findLatestPrice(history, product, {
       unit: purchase.unit,
       storeId,
@@ -94,12 +99,7 @@ export function PurchasePriceSheet({
       value: schemas.price,
       storeId: z.string().optional(),
     }),
-    {
-      ...initialOptions,
-      value: paidPrice
-        ? formatPriceInput(paidPrice.value)
-        : suggestValue(initialOptions),
-    },
+    { ...initialOptions, value: suggestValue(initialOptions) },
   );
   const { values } = form;
   const price =
@@ -108,7 +108,7 @@ export function PurchasePriceSheet({
 
   /** A suggested value follows the options. A typed one stays. */
   function changeOptions(changes: Partial<typeof initialOptions>) {
-    const isSuggested = !paidPrice && values.value === suggestValue(values);
+    const isSuggested = values.value === suggestValue(values);
     form.setValues({
       ...changes,
       value: isSuggested
