@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@app/components/hooks/useToday';
 import { Heading } from '@app/components/rows/Section';
+import type { Product } from '@app/data/entities';
 import { getDefaultAmount } from '@app/data/units';
 import { ProductGrid } from '@app/features/products/components/ProductGrid';
 import { useAddToList } from '@app/features/products/hooks/useAddToList';
@@ -11,9 +12,12 @@ import { useAppSelector } from '@app/redux/hooks';
 import { selectLastUsedList } from '@app/redux/selectors/lists';
 import { selectProductsToBuyAgain } from '@app/redux/selectors/products';
 
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
+
 export function BuyAgainSection(): ReactNode {
   const { t } = useTranslation();
   const addToList = useAddToList();
+  const { guardStyle, startGuard } = useDoubleTapGuard();
   const today = useToday();
   const list = useAppSelector(selectLastUsedList);
   const products = useAppSelector(state =>
@@ -21,20 +25,19 @@ export function BuyAgainSection(): ReactNode {
   );
   if (products.length === 0) return null;
 
+  function addProduct(product: Product) {
+    const amount = getDefaultAmount(product.defaultUnit);
+    startGuard();
+    addToList(list, [{ candidate: product, amount }]);
+  }
+
   return (
-    <View>
+    <View style={guardStyle}>
       <Heading title={t('addItem.buyAgain')} />
       <ProductGrid
         candidates={products}
         maxRowCount={1}
-        onSelect={product =>
-          addToList(list, [
-            {
-              candidate: product,
-              amount: getDefaultAmount(product.defaultUnit),
-            },
-          ])
-        }
+        onSelect={addProduct}
       />
     </View>
   );

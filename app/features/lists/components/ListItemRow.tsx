@@ -13,6 +13,7 @@ import { DeletableRow } from '@app/components/rows/DeletableRow';
 import { useOpenSheet } from '@app/components/sheets/sheetContexts';
 import { PriceText, Text } from '@app/components/Text';
 import { TextButton } from '@app/components/TextButton';
+import type { ListItem } from '@app/data/entities';
 import type { ListRow } from '@app/data/listTotals';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { ANIMATION_DURATION_MS } from '@app/theme/metrics';
@@ -29,32 +30,36 @@ const EXIT_TIMING = {
 
 interface Props {
   row: ListRow;
-  /** The row was just checked and is animating out of its category. */
-  isExiting: boolean;
-  onCheck(itemId: string): void;
+  /** Differs from `checked` while the row animates out of its group. */
+  isInCart: boolean;
+  /** Called with the item as it was before its checkbox was pressed. */
+  onToggle(item: ListItem): void;
 }
 
 export const ListItemRow = memo(function ListItemRow({
   row,
-  isExiting,
-  onCheck,
+  isInCart,
+  onToggle,
 }: Props): ReactNode {
   const { item, product, actualTotal } = row;
   const { t } = useTranslation();
   const { formatAmount, formatMoney } = useLocale();
   const openSheet = useOpenSheet();
   const { checkRow, uncheckRow, editPrice, deleteRow } = useRowActions(row);
-  const isInCart = item.checked && !isExiting;
+  const isExiting = item.checked !== isInCart;
+  const exitOffset = isInCart ? -24 : 24;
   const exitStyle = useAnimatedStyle(() => ({
     opacity: isExiting ? withTiming(0, EXIT_TIMING) : 1,
-    transform: [{ translateY: isExiting ? withTiming(24, EXIT_TIMING) : 0 }],
+    transform: [
+      { translateY: isExiting ? withTiming(exitOffset, EXIT_TIMING) : 0 },
+    ],
   }));
 
   function handleCheckPress() {
     if (isExiting) return;
-    if (item.checked) return uncheckRow();
-    onCheck(item.id);
-    checkRow();
+    onToggle(item);
+    if (item.checked) uncheckRow();
+    else checkRow();
   }
 
   const title = isInCart ? (

@@ -15,6 +15,7 @@ import {
 } from '@app/components/rows/GroupedList';
 import { GroupLabel } from '@app/components/rows/Section';
 import { groupByCategory } from '@app/data/aisleOrder';
+import type { ListItem } from '@app/data/entities';
 import type { ListRow } from '@app/data/listTotals';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';
@@ -22,6 +23,7 @@ import { selectListRows } from '@app/redux/selectors/lists';
 import { selectListStore } from '@app/redux/selectors/stores';
 import { ANIMATION_DURATION_MS } from '@app/theme/metrics';
 
+import { useTripKeepAwake } from '../hooks/useTripKeepAwake';
 import { CartHeaderRow } from './CartHeaderRow';
 import { ListItemRow } from './ListItemRow';
 import { TripCompleteCard } from './TripCompleteCard';
@@ -31,22 +33,29 @@ export function ListItems({ listId }: { listId: string }): ReactNode {
   const { locale, formatCategory } = useLocale();
   const rows = useAppSelector(state => selectListRows(state, listId));
   const store = useAppSelector(state => selectListStore(state, listId));
+  useTripKeepAwake(listId);
   const listRef = useRef<GroupedListHandle>(null);
   const [isCartExpanded, setIsCartExpanded] = useState(true);
-  const [exitingIds, setExitingIds] = useState<string[]>([]);
-  const handleCheck = useCallback(
-    (itemId: string) => setExitingIds(ids => [...ids, itemId]),
+  // A toggled row keeps its position while it animates out, so that the second
+  // press of a double tap cannot reach another row.
+  const [exitingItems, setExitingItems] = useState<ListItem[]>([]);
+  const handleToggle = useCallback(
+    (item: ListItem) => setExitingItems(items => [...items, item]),
     [],
   );
 
   useEffect(() => {
-    if (exitingIds.length === 0) return;
+    if (exitingItems.length === 0) return;
     const timer = setTimeout(() => {
       listRef.current?.animateNextLayout();
-      setExitingIds([]);
+      setExitingItems([]);
     }, ANIMATION_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [exitingIds]);
+  }, [exitingItems]);
+
+  function getItemBeforeToggle({ item }: ListRow): ListItem {
+    return exitingItems.find(({ id }) => id === item.id) ?? item;
+  }
 
   function toggleCart() {
     listRef.current?.animateNextLayout();
@@ -55,7 +64,7 @@ export function ListItems({ listId }: { listId: string }): ReactNode {
 
   const [cartRows, uncheckedRows] = partition(
     rows,
-    ({ item }) => item.checked && !exitingIds.includes(item.id),
+    row => getItemBeforeToggle(row).checked,
   );
   const isComplete = uncheckedRows.length === 0;
   const categoryGroups = groupByCategory(
@@ -79,7 +88,7 @@ export function ListItems({ listId }: { listId: string }): ReactNode {
       />
     ),
     items: isCartExpanded
-      ? orderBy(cartRows, row => row.item.checkedAt, 'desc')
+      ? orderBy(cartRows, row => getItemBeforeToggle(row).checkedAt, 'desc')
       : [],
   };
 
@@ -95,8 +104,8 @@ export function ListItems({ listId }: { listId: string }): ReactNode {
       renderItem={row => (
         <ListItemRow
           row={row}
-          isExiting={exitingIds.includes(row.item.id)}
-          onCheck={handleCheck}
+          isInCart={getItemBeforeToggle(row).checked}
+          onToggle={handleToggle}
         />
       )}
     />

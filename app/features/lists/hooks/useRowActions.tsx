@@ -78,12 +78,11 @@ export function useRowActions(row: ListRow): RowActions {
   }
 
   function uncheckRow() {
+    const undoMessage = t('listItem.unchecked', { name });
     const undoPurchase = () =>
-      runOperation(
-        operations.uncheckItem(row.item),
-        t('listItem.unchecked', { name }),
-      );
-    const buyAgain = () => runOperation(operations.reuseItem(row.item));
+      runOperation(operations.uncheckItem(row.item), undoMessage);
+    const buyAgain = () =>
+      runOperation(operations.reuseItem(row.item), undoMessage);
     if (!isCheckedBefore(row.item, toLocalDate(new Date()))) {
       undoPurchase();
       return;

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { AmountFields } from '@app/components/forms/AmountFields';
 import { SearchField } from '@app/components/forms/SearchField';
 import { useFieldSchemas } from '@app/components/forms/useFieldSchemas';
+import { announceMessage } from '@app/components/hooks/useAnnouncement';
 import { useRunOperation } from '@app/components/hooks/useRunOperation';
 import { DeletedEntityScreen } from '@app/components/screens/DeletedEntityScreen';
 import { ModalScreen } from '@app/components/screens/Screen';
@@ -27,6 +28,7 @@ import { useServices } from '@app/services/ServicesContext';
 
 import { AddedItemBar } from '../components/AddedItemBar';
 import { ItemSuggestions } from '../components/ItemSuggestions';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useSuggestions } from '../hooks/useSuggestions';
 
 export function AddItemScreen({
@@ -41,6 +43,7 @@ export function AddItemScreen({
   const runOperation = useRunOperation();
   const schemas = useFieldSchemas();
   const suggestions = useSuggestions();
+  const { guardStyle, startGuard } = useDoubleTapGuard();
   const { fieldProps, parsedItem, search } = useItemSearch();
   const list = useAppSelector(state => selectList(state, listId));
   const items = useAppSelector(state => selectListItems(state, listId));
@@ -56,6 +59,7 @@ export function AddItemScreen({
   }>();
   if (!list) return <DeletedEntityScreen />;
 
+  const listName = list.name;
   const chosenQuantity =
     chosenAmount && schemas.quantity.safeParse(chosenAmount.text);
 
@@ -65,17 +69,17 @@ export function AddItemScreen({
   }
 
   function getAmount(candidate: ProductCandidate): Amount {
-    const requestedAmount = chosenAmount
+    const searchAmount = chosenAmount
       ? { quantity: chosenQuantity?.data, unit: chosenAmount.unit }
       : parsedItem;
     return completeAmount(
-      requestedAmount,
+      search ? searchAmount : {},
       findListedItem(candidate)?.unit ?? candidate.defaultUnit,
     );
   }
 
   function addItem(candidate: ProductCandidate, amount = getAmount(candidate)) {
-    if (chosenQuantity?.error) return;
+    if (search && chosenQuantity?.error) return;
     if (
       !runOperation(
         operations.addListItems({ listId, entries: [{ candidate, amount }] }),
@@ -92,7 +96,14 @@ export function AddItemScreen({
     });
     handleTextChange('');
     haptics.triggerLightImpact();
-    AccessibilityInfo.announceForAccessibility(t('addItem.added'));
+    announceMessage(
+      t('addToList.addedProduct', { name: candidate.name, list: listName }),
+    );
+  }
+
+  function handleResultSelect(candidate: ProductCandidate) {
+    startGuard();
+    addItem(candidate);
   }
 
   function handleTextChange(text: string) {
@@ -154,22 +165,28 @@ export function AddItemScreen({
       toolbar={searchField}
       footer={renderFooter()}
     >
-      <ScrollContent key={search ? 'results' : 'suggestions'}>
-        {search ? (
-          <CandidateResults
-            search={search}
-            query={parsedItem.name}
-            onSelect={addItem}
-          />
-        ) : (
-          <ItemSuggestions
-            list={list}
-            suggestions={suggestions}
-            findListedItem={findListedItem}
-            onSelect={addItem}
-          />
-        )}
-      </ScrollContent>
+      <View style={[styles.content, guardStyle]}>
+        <ScrollContent key={search ? 'results' : 'suggestions'}>
+          {search ? (
+            <CandidateResults
+              search={search}
+              query={parsedItem.name}
+              onSelect={handleResultSelect}
+            />
+          ) : (
+            <ItemSuggestions
+              list={list}
+              suggestions={suggestions}
+              findListedItem={findListedItem}
+              onSelect={addItem}
+            />
+          )}
+        </ScrollContent>
+      </View>
     </ModalScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -15,7 +15,6 @@ import { ListItems } from '../components/ListItems';
 import { ListMenuSheet } from '../components/ListMenuSheet';
 import { ListSummaryBar } from '../components/ListSummaryBar';
 import { ListToolbar } from '../components/ListToolbar';
-import { useTripKeepAwake } from '../hooks/useTripKeepAwake';
 
 export function ListDetailScreen({
   route,
@@ -29,7 +28,6 @@ export function ListDetailScreen({
   const isEmpty = useAppSelector(
     state => selectListItems(state, listId).length === 0,
   );
-  useTripKeepAwake(listId);
   if (name === undefined) return <DeletedEntityScreen />;
 
   function openMenu() {
