@@ -39,6 +39,7 @@ export function AddStockSheet({
   );
   const form = useInventoryForm(
     suggestInventoryFields(candidate, stock, amount, today),
+    candidate.packageSize,
   );
 
   function handleAddPress() {

@@ -56,7 +56,7 @@ export function InventoryFormFields({
         label={t('products.atHome')}
         unit={values.unit}
         isUnitAllowed={unit => canStockInUnit(product, unit)}
-        onUnitChange={unit => setValues({ unit })}
+        onUnitChange={form.changeUnit}
       />
       <View>
         <GroupLabel title={t('locations.location')} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@app/components/Button';
 import { useAppNavigation } from '@app/components/hooks/useAppNavigation';
 import { useRunOperation } from '@app/components/hooks/useRunOperation';
+import { useToday } from '@app/components/hooks/useToday';
 import { ProductTile } from '@app/components/PictureTile';
 import { ActionRow } from '@app/components/rows/ActionRow';
 import { NavigationRow } from '@app/components/rows/NavigationRow';
@@ -12,7 +13,7 @@ import {
   useCurrentSheet,
   useOpenSheet,
 } from '@app/components/sheets/sheetContexts';
-import type { StockRow } from '@app/data/inventory';
+import { getCarriedExpiryDate, type StockRow } from '@app/data/inventory';
 import { AddToListSheet } from '@app/features/products/components/AddToListSheet';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { operations } from '@app/redux/userDataSlice';
@@ -31,7 +32,11 @@ export function InventoryItemSheet({
   const navigation = useAppNavigation();
   const openSheet = useOpenSheet();
   const runOperation = useRunOperation();
-  const form = useInventoryForm(item);
+  const today = useToday();
+  const form = useInventoryForm(
+    { ...item, expiryDate: getCarriedExpiryDate(item, today) },
+    product.packageSize,
+  );
   const { id: productId, name, lowStockThreshold = 0, defaultUnit } = product;
 
   function saveAndClose(onClosed?: () => void) {

@@ -12,6 +12,7 @@ import { Screen } from '@app/components/screens/Screen';
 import { ScrollContent } from '@app/components/screens/ScrollContent';
 import { useOpenSheet } from '@app/components/sheets/sheetContexts';
 import { type BuiltInLocation, isBuiltInLocation } from '@app/data/locations';
+import { useDoubleTapGuard } from '@app/features/products/hooks/useDoubleTapGuard';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectInventoryTable } from '@app/redux/selectors/tables';
 import { operations } from '@app/redux/userDataSlice';
@@ -26,10 +27,15 @@ const LOCATION_ICONS: Record<BuiltInLocation, IconName> = {
   freezer: 'snowflake',
 };
 
-function LocationButtons({ name }: { name: string }) {
+function LocationButtons({
+  name,
+  onDelete,
+}: {
+  name: string;
+  onDelete(): void;
+}) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const runOperation = useRunOperation();
 
   return (
     <>
@@ -42,12 +48,7 @@ function LocationButtons({ name }: { name: string }) {
         icon="trash-can-outline"
         color="danger"
         label={t('common.removeNamed', { name })}
-        onPress={() =>
-          runOperation(
-            operations.deleteLocation(name),
-            t('common.deleted', { name }),
-          )
-        }
+        onPress={onDelete}
       />
     </>
   );
@@ -56,8 +57,19 @@ function LocationButtons({ name }: { name: string }) {
 export function LocationsScreen(): ReactNode {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
+  const runOperation = useRunOperation();
+  const guardDoubleTap = useDoubleTapGuard();
   const options = useLocationOptions();
   const items = Object.values(useAppSelector(selectInventoryTable));
+
+  function deleteLocation(name: string) {
+    guardDoubleTap(() =>
+      runOperation(
+        operations.deleteLocation(name),
+        t('common.deleted', { name }),
+      ),
+    );
+  }
 
   return (
     <Screen
@@ -90,7 +102,10 @@ export function LocationsScreen(): ReactNode {
               }
               control={
                 !isBuiltInLocation(location) && (
-                  <LocationButtons name={location} />
+                  <LocationButtons
+                    name={location}
+                    onDelete={() => deleteLocation(location)}
+                  />
                 )
               }
             />

@@ -12,6 +12,7 @@ import { summarizeSpending } from '@app/data/spending';
 import { getTripPurchases } from '@app/data/trips';
 import { useAddToList } from '@app/features/products/hooks/useAddToList';
 import { useChooseList } from '@app/features/products/hooks/useChooseList';
+import { useDoubleTapGuard } from '@app/features/products/hooks/useDoubleTapGuard';
 import { joinDetails } from '@app/i18n/joinDetails';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';
@@ -31,6 +32,7 @@ export function ReceiptScreen({
   const { formatDate, formatMoney, formatStore } = useLocale();
   const addToList = useAddToList();
   const chooseList = useChooseList();
+  const guardDoubleTap = useDoubleTapGuard();
   const store = useAppSelector(state => selectStore(state, trip.storeId));
   const products = useAppSelector(selectProductTable);
   const purchases = getTripPurchases(useAppSelector(selectPurchaseTable), trip);
@@ -73,7 +75,7 @@ export function ReceiptScreen({
         <Button
           icon="basket-plus-outline"
           label={t('addToList.addAll')}
-          onPress={handleAddAllPress}
+          onPress={() => guardDoubleTap(handleAddAllPress)}
         />
       }
     >

@@ -17,8 +17,13 @@ import {
   useOpenSheet,
 } from '@app/components/sheets/sheetContexts';
 import type { Product } from '@app/data/entities';
-import { resolvePriceInput } from '@app/data/prices';
-import { getDefaultAmount, getPriceUnit, UNITS } from '@app/data/units';
+import { type PriceInput, resolvePriceInput } from '@app/data/prices';
+import {
+  getDefaultAmount,
+  getPriceUnit,
+  type Unit,
+  UNITS,
+} from '@app/data/units';
 import { StorePicker } from '@app/features/stores/components/StorePicker';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { operations } from '@app/redux/userDataSlice';
@@ -35,9 +40,8 @@ export function AddPriceSheet({ product }: { product: Product }): ReactNode {
   const runOperation = useRunOperation();
   const schemas = useFieldSchemas();
   const today = useToday();
-  const defaultQuantity = formatQuantityInput(
-    getDefaultAmount(product.defaultUnit).quantity,
-  );
+  const formatDefaultQuantity = (unit: Unit) =>
+    formatQuantityInput(getDefaultAmount(unit).quantity);
 
   const form = useForm(
     z.object({
@@ -51,15 +55,29 @@ export function AddPriceSheet({ product }: { product: Product }): ReactNode {
     {
       kind: 'unitPrice',
       value: '',
-      quantity: defaultQuantity,
+      quantity: formatDefaultQuantity(product.defaultUnit),
       unit: product.defaultUnit,
       date: today,
     },
   );
-  const { kind, unit, storeId, date } = form.values;
+  const { kind, quantity, unit, storeId, date } = form.values;
   const isTotal = kind === 'totalPrice';
   const price =
     form.result && resolvePriceInput(form.result, form.result, currency);
+
+  function handleKindChange(newKind: PriceInput['kind']) {
+    form.setValues({ kind: newKind });
+    // An invalid quantity would block saving while its field is hidden.
+    if (!schemas.quantity.safeParse(quantity).success)
+      form.setValues({ quantity: formatDefaultQuantity(unit) });
+  }
+
+  function handleUnitChange(newUnit: Unit) {
+    form.setValues({
+      unit: newUnit,
+      quantity: isTotal ? quantity : formatDefaultQuantity(newUnit),
+    });
+  }
 
   function handleDatePress() {
     openSheet(
@@ -108,10 +126,8 @@ export function AddPriceSheet({ product }: { product: Product }): ReactNode {
         {...form.getFieldProps('value')}
         kind={kind}
         unit={unit}
-        resolvedPrice={price}
-        onKindChange={newKind =>
-          form.setValues({ kind: newKind, quantity: defaultQuantity })
-        }
+        resolvedPrice={isTotal ? price : undefined}
+        onKindChange={handleKindChange}
         onSubmit={handleSavePress}
       />
       {isTotal && (
@@ -120,7 +136,7 @@ export function AddPriceSheet({ product }: { product: Product }): ReactNode {
       <UnitPicker
         unit={isTotal ? unit : getPriceUnit(unit)}
         isUnitAllowed={option => isTotal || option === getPriceUnit(option)}
-        onChange={newUnit => form.setValues({ unit: newUnit })}
+        onChange={handleUnitChange}
       />
       {price && (
         <PriceInsights product={product} price={price} storeId={storeId} />

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRunOperation } from '@app/components/hooks/useRunOperation';
 import { IconButton } from '@app/components/IconButton';
 import { Row } from '@app/components/rows/Row';
 import { PriceText } from '@app/components/Text';
@@ -9,12 +8,15 @@ import type { PriceRecord } from '@app/data/entities';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectStore } from '@app/redux/selectors/stores';
-import { operations } from '@app/redux/userDataSlice';
 
-export function PriceRecordRow({ record }: { record: PriceRecord }): ReactNode {
+interface Props {
+  record: PriceRecord;
+  onDelete(): void;
+}
+
+export function PriceRecordRow({ record, onDelete }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatPrice, formatStore } = useLocale();
-  const runOperation = useRunOperation();
   const store = useAppSelector(state => selectStore(state, record.storeId));
   const price = formatPrice(record);
   const date = formatDate(record.date, 'medium');
@@ -29,12 +31,7 @@ export function PriceRecordRow({ record }: { record: PriceRecord }): ReactNode {
           icon="trash-can-outline"
           color="textSecondary"
           label={t('prices.deleteRecord', { price, date })}
-          onPress={() =>
-            runOperation(
-              operations.deletePriceRecord(record),
-              t('prices.recordDeleted'),
-            )
-          }
+          onPress={onDelete}
         />
       }
     />

@@ -46,6 +46,7 @@ export function ProductPickerScreen({
     >
       <GroupedList
         hasPictures
+        filterKey={query}
         groups={[
           {
             key: 'products',

@@ -45,7 +45,7 @@ export interface ProductForm extends Form<
   ProductFormResult
 > {
   packageSize?: Amount;
-  /** The stock, if it cannot convert to the selected default unit. */
+  /** The stock, if it is above 0 and cannot convert to the selected default unit. */
   mismatchedStock?: InventoryItem;
 }
 
@@ -75,6 +75,7 @@ export function useProductForm(
   const barcodeSchema = useBarcodeSchema(product.id);
   const stock = useAppSelector(state => selectInventoryItem(state, product.id));
 
+  const hasStock = stock !== undefined && stock.quantity > 0;
   const toPackageSize = (quantity: number | undefined, unit: Unit) =>
     quantity ? { quantity, unit } : undefined;
   const isStockMismatched = (unit: Unit, packageSize?: Amount) =>
@@ -115,6 +116,7 @@ export function useProductForm(
       if (!isStockMismatched(values.defaultUnit, packageSize))
         return { fields };
 
+      if (!hasStock) return { fields, stockQuantity: 0 };
       if (stockQuantity === undefined) {
         context.addIssue({
           code: 'custom',
@@ -149,8 +151,9 @@ export function useProductForm(
   return {
     ...form,
     packageSize,
-    mismatchedStock: isStockMismatched(defaultUnit, packageSize)
-      ? stock
-      : undefined,
+    mismatchedStock:
+      hasStock && isStockMismatched(defaultUnit, packageSize)
+        ? stock
+        : undefined,
   };
 }

@@ -13,7 +13,7 @@ import { DeletedEntityScreen } from '@app/components/screens/DeletedEntityScreen
 import { HeaderButton } from '@app/components/screens/HeaderBar';
 import { Screen } from '@app/components/screens/Screen';
 import { useOpenSheet } from '@app/components/sheets/sheetContexts';
-import type { Product } from '@app/data/entities';
+import type { PriceRecord, Product } from '@app/data/entities';
 import { useAppSelector } from '@app/redux/hooks';
 import {
   selectPriceHistory,
@@ -29,6 +29,7 @@ import { PriceRecordRow } from '../components/PriceRecordRow';
 import { ProductMenuSheet } from '../components/ProductMenuSheet';
 import { ProductOverview } from '../components/ProductOverview';
 import { StorePricesCard } from '../components/StorePricesCard';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 
 function ProductActions({ product }: { product: Product }) {
   const { t } = useTranslation();
@@ -67,6 +68,8 @@ function ProductActions({ product }: { product: Product }) {
 function ProductDetail({ product }: { product: Product }) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
+  const runOperation = useRunOperation();
+  const guardDoubleTap = useDoubleTapGuard();
   const history = useAppSelector(state =>
     selectPriceHistory(state, product.id),
   );
@@ -84,6 +87,16 @@ function ProductDetail({ product }: { product: Product }) {
     items: [...history].reverse(),
   };
 
+  // The next row moves under the finger, and Undo reverses only one deletion.
+  function deleteRecord(record: PriceRecord) {
+    guardDoubleTap(() =>
+      runOperation(
+        operations.deletePriceRecord(record),
+        t('prices.recordDeleted'),
+      ),
+    );
+  }
+
   return (
     <Screen
       actions={<ProductActions product={product} />}
@@ -98,7 +111,12 @@ function ProductDetail({ product }: { product: Product }) {
       <GroupedList
         groups={[historyGroup]}
         getItemKey={record => record.id}
-        renderItem={record => <PriceRecordRow record={record} />}
+        renderItem={record => (
+          <PriceRecordRow
+            record={record}
+            onDelete={() => deleteRecord(record)}
+          />
+        )}
         header={
           <Stack>
             <ProductOverview product={product} />

@@ -1,0 +1,66 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { doubleTapButton } from '@test/doubleTap';
+import {
+  buildList,
+  buildProduct,
+  buildPurchase,
+  buildStore,
+} from '@test/factories';
+import { renderApp } from '@test/renderApp';
+import { pressButton, pressTab } from '@test/userActions';
+
+async function openReceipt() {
+  const app = await renderApp({
+    lists: [buildList()],
+    products: [buildProduct(), buildProduct({ name: 'Basil' })],
+    stores: [buildStore()],
+    purchases: [
+      buildPurchase({
+        storeId: 'greenway',
+        date: '2027-03-10',
+        quantity: 2,
+        totalPrice: 3,
+      }),
+      buildPurchase({
+        storeId: 'greenway',
+        date: '2027-03-10',
+        productId: 'basil',
+      }),
+    ],
+  });
+  await pressTab('Stores');
+  await pressButton(/2 items/);
+  return app;
+}
+
+it('shows the total and the number of missing prices', async () => {
+  await openReceipt();
+
+  expect(screen.getByRole('group', { name: /March 10/ })).toHaveTextContent(
+    /\$3\.00.*1 without price/,
+  );
+});
+
+it('stores a missing price with the date and store of the trip', async () => {
+  const { loadUserData } = await openReceipt();
+
+  await pressButton(/^Basil/);
+  fireEvent.changeText(screen.getByPlaceholderText('0.00'), '1.25');
+  await pressButton('Save price');
+
+  expect((await loadUserData()).priceRecords['2027-03']).toMatchObject([
+    { unitPrice: 1.25, date: '2027-03-10', storeId: 'greenway' },
+  ]);
+});
+
+it('adds everything to a list once after a double tap', async () => {
+  const { loadUserData } = await openReceipt();
+
+  await doubleTapButton('Add all to list');
+
+  expect((await loadUserData()).listItems.weekly).toMatchObject([
+    { productId: 'milk', quantity: 2 },
+    { productId: 'basil', quantity: 1 },
+  ]);
+});
