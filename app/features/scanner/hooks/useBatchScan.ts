@@ -28,8 +28,12 @@ export function useBatchScan({
   const { haptics } = useServices();
   const navigation = useAppNavigation();
   const lookUpBarcode = useBarcodeLookup();
-  const { findSavedProduct, confirmInStoreProduct, askForProduct } =
-    useIdentifyBarcode();
+  const {
+    findSavedProduct,
+    findInStoreProduct,
+    confirmInStoreProduct,
+    askForProduct,
+  } = useIdentifyBarcode();
   const [queuedReads, setQueuedReads] = useState<{ barcode: Barcode }[]>([]);
   const outcomesRef = useRef(new Map<object, LookupOutcome>());
 
@@ -40,6 +44,9 @@ export function useBatchScan({
 
     const read = { barcode };
     setQueuedReads(reads => [...reads, read]);
+    // The saved product is offered when the queue is named.
+    if (findInStoreProduct(barcode)) return;
+
     const outcome = await lookUpBarcode(barcode);
     // An outcome is already set if naming started before the response arrived.
     if (outcomesRef.current.has(read) || !navigation.isFocused()) return;

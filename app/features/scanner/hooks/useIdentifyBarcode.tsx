@@ -15,6 +15,7 @@ import { selectProducts } from '@app/redux/selectors/products';
 
 interface BarcodeIdentification {
   findSavedProduct(barcode: Barcode): Product | undefined;
+  findInStoreProduct(barcode: Barcode): Product | undefined;
   /** Asks whether an in-store code is the saved product with the same prefix. */
   confirmInStoreProduct(barcode: Barcode): Promise<Product | undefined>;
   /** Opens the product form. Resolves to the saved or linked product, if any. */
@@ -34,11 +35,12 @@ export function useIdentifyBarcode(): BarcodeIdentification {
     return findProductByBarcode(selectProducts(getState()), gtin);
   }
 
-  async function confirmInStoreProduct({ gtin }: Barcode) {
-    const product = findProductByInStorePrefix(
-      selectProducts(getState()),
-      gtin,
-    );
+  function findInStoreProduct({ gtin }: Barcode) {
+    return findProductByInStorePrefix(selectProducts(getState()), gtin);
+  }
+
+  async function confirmInStoreProduct(barcode: Barcode) {
+    const product = findInStoreProduct(barcode);
     if (!product) return undefined;
 
     let confirmedProduct: Product | undefined;
@@ -55,14 +57,26 @@ export function useIdentifyBarcode(): BarcodeIdentification {
   }
 
   function askForProduct(barcode: Barcode, outcome: LookupOutcome) {
+    const previousProducts = new Set(selectProducts(getState()));
+    // The user can change or clear the barcode before saving.
+    const findChangedProduct = () =>
+      selectProducts(getState()).find(
+        product => !previousProducts.has(product),
+      );
+
     return new Promise<Product | undefined>(resolve => {
       const unsubscribe = navigation.addListener('focus', () => {
         unsubscribe();
-        resolve(findSavedProduct(barcode));
+        resolve(findChangedProduct());
       });
       navigation.navigate('ScannedProductForm', { barcode, outcome });
     });
   }
 
-  return { findSavedProduct, confirmInStoreProduct, askForProduct };
+  return {
+    findSavedProduct,
+    findInStoreProduct,
+    confirmInStoreProduct,
+    askForProduct,
+  };
 }

@@ -9,6 +9,7 @@ import { Row } from '@app/components/rows/Row';
 import { ConfirmationSheet } from '@app/components/sheets/ConfirmationSheet';
 import { SheetRows } from '@app/components/sheets/Sheet';
 import { useOpenSheet } from '@app/components/sheets/sheetContexts';
+import { useDoubleTapGuard } from '@app/features/products/hooks/useDoubleTapGuard';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectList } from '@app/redux/selectors/lists';
 import type { ScreenProps } from '@app/routes';
@@ -25,6 +26,7 @@ export function BatchScannerScreen({
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const openSheet = useOpenSheet();
+  const guardDoubleTap = useDoubleTapGuard();
   const listName = useAppSelector(
     state => listId && selectList(state, listId)?.name,
   );
@@ -61,7 +63,7 @@ export function BatchScannerScreen({
           tone="warning"
           icon="pencil-outline"
           label={t('batch.nameQueued', { count: queuedCount })}
-          onPress={nameQueuedBarcodes}
+          onPress={() => guardDoubleTap(nameQueuedBarcodes)}
         />
       )}
       <ButtonRow>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useRunOperation } from '@app/components/hooks/useRunOperation';
@@ -27,6 +28,7 @@ export function ScannedProductFormScreen({
   const { barcode, outcome } = route.params;
   const { t } = useTranslation();
   const { language } = useLocale();
+  const isFocused = useIsFocused();
   const runOperation = useRunOperation();
   const hasProducts = useAppSelector(selectProducts).length > 0;
   const candidate = createLookupCandidate(outcome, language);
@@ -43,7 +45,8 @@ export function ScannedProductFormScreen({
   return (
     <FormScreen
       title={t('products.new')}
-      isDirty={form.isDirty}
+      // LinkBarcodeScreen closes this form without a confirmation.
+      isDirty={form.isDirty && isFocused}
       hasErrors={form.hasVisibleErrors}
       onSave={saveProduct}
     >
@@ -55,7 +58,7 @@ export function ScannedProductFormScreen({
             <NavigationRow
               icon="link-variant"
               title={t('scanner.link')}
-              onPress={() => navigation.replace('LinkBarcode', { barcode })}
+              onPress={() => navigation.navigate('LinkBarcode', { barcode })}
             />
           </Section>
         )}
