@@ -8,4 +8,6 @@ export const BACKUP_DOCUMENTS = {
 
 export type BackupDocument = keyof typeof BACKUP_DOCUMENTS;
 
+export type BackupSource = BackupDocument | 'pickedFile';
+
 export const UNREADABLE_DATA_DOCUMENT = 'unreadable-data.json';

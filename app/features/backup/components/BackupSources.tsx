@@ -7,7 +7,11 @@ import { useOpenSheet } from '@app/components/sheets/sheetContexts';
 import { type BackupError, parseBackup } from '@app/data/backup/backupFile';
 import { useServices } from '@app/services/ServicesContext';
 
-import { BACKUP_DOCUMENTS, type BackupDocument } from '../documentNames';
+import {
+  BACKUP_DOCUMENTS,
+  type BackupDocument,
+  type BackupSource,
+} from '../documentNames';
 import { FileTaskRow } from './FileTaskRow';
 import { RestoreSheet, type RestoreUserData } from './RestoreSheet';
 
@@ -56,7 +60,7 @@ export function BackupSources({
     return t(`restore.errors.${error.code}`, error);
   }
 
-  function confirmRestore(text: string | undefined) {
+  function confirmRestore(source: BackupSource, text: string | undefined) {
     if (text === undefined) return;
 
     const { backup, error } = parseBackup(text);
@@ -71,6 +75,7 @@ export function BackupSources({
       openSheet(
         <RestoreSheet
           backup={backup}
+          source={source}
           message={confirmationMessage}
           onRestore={onRestore}
         />,
@@ -82,15 +87,20 @@ export function BackupSources({
       <FileTaskRow
         icon="folder-open-outline"
         title={t('restore.chooseFile')}
-        task={() => files.pickTextFile().then(confirmRestore)}
+        task={async () =>
+          confirmRestore('pickedFile', await files.pickTextFile())
+        }
       />
       {documents.map(document => (
         <FileTaskRow
           key={document}
           icon="history"
           title={t(`restore.documents.${document}`)}
-          task={() =>
-            files.readDocument(BACKUP_DOCUMENTS[document]).then(confirmRestore)
+          task={async () =>
+            confirmRestore(
+              document,
+              await files.readDocument(BACKUP_DOCUMENTS[document]),
+            )
           }
         />
       ))}

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
 import { FigureTiles } from '@app/components/FigureTiles';
-import { useAppNavigation } from '@app/components/hooks/useAppNavigation';
+import {
+  useAppNavigation,
+  useCloseScreen,
+} from '@app/components/hooks/useAppNavigation';
 import { useRunOperation } from '@app/components/hooks/useRunOperation';
 import { Stack } from '@app/components/Inline';
 import { GroupedList } from '@app/components/rows/GroupedList';
@@ -22,6 +25,7 @@ export function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
   const { t } = useTranslation();
   const { formatNames, formatNumber } = useLocale();
   const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const runOperation = useRunOperation();
   const [isPurchases, setIsPurchases] = useState(true);
   const {
@@ -99,11 +103,13 @@ export function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
     <Screen
       title={t('csv.importPrices')}
       footer={
-        count > 0 && (
+        count > 0 ? (
           <Button
             label={t('csv.confirm', { count })}
             onPress={handleImportPress}
           />
+        ) : (
+          <Button label={t('csv.chooseAnother')} onPress={closeScreen} />
         )
       }
     >

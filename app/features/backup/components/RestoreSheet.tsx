@@ -13,18 +13,24 @@ import type { UserData } from '@app/data/entities';
 import { countRecords } from '@app/data/monthlyTable';
 import { useLocale } from '@app/i18n/LocaleProvider';
 
+import type { BackupSource } from '../documentNames';
 import { useFileTask } from '../hooks/useFileTask';
 
-export type RestoreUserData = (userData: UserData) => Promise<void>;
+export type RestoreUserData = (
+  userData: UserData,
+  source: BackupSource,
+) => Promise<void>;
 
 interface Props {
   backup: Backup;
+  source: BackupSource;
   message: string;
   onRestore: RestoreUserData;
 }
 
 export function RestoreSheet({
   backup: { createdAt, userData },
+  source,
   message,
   onRestore,
 }: Props): ReactNode {
@@ -34,7 +40,7 @@ export function RestoreSheet({
   const { isRunning, runFileTask } = useFileTask();
 
   async function restoreBackup() {
-    await onRestore(userData);
+    await onRestore(userData, source);
     closeSheet();
   }
 

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
+import noop from 'lodash-es/noop';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenSheet } from '@app/components/sheets/sheetContexts';
@@ -23,25 +24,25 @@ const { automatic, previousInstall } = BACKUP_DOCUMENTS;
 
 /**
  * An automatic backup beside an empty app comes from an earlier install. Copies
- * it out of reach of the next automatic backup, and returns it the first time.
+ * it out of reach of the next automatic backup. Calls `onFound` if no copy exists yet.
  */
 async function preserveInheritedBackup(
   files: Files,
   launchUserData: UserData,
-): Promise<Backup | undefined> {
+  onFound?: (backup: Backup) => void,
+): Promise<void> {
   if (!isUserDataEmpty(launchUserData) || !(await files.hasDocument(automatic)))
-    return undefined;
+    return;
 
   const text = await files.readDocument(automatic);
   const { backup } = parseBackup(text);
   const isPreserved =
     (await files.hasDocument(previousInstall)) &&
     (await files.readDocument(previousInstall)) === text;
-  if (isPreserved || (backup && isUserDataEmpty(backup.userData)))
-    return undefined;
+  if (isPreserved || (backup && isUserDataEmpty(backup.userData))) return;
 
+  if (backup) onFound?.(backup);
   await files.replaceDocument(previousInstall, text);
-  return backup;
 }
 
 /** Offers an inherited backup at launch, and writes a new one on going to the background. */
@@ -56,6 +57,7 @@ export function useAutomaticBackup(): void {
     openSheet(
       <RestoreSheet
         backup={backup}
+        source="automatic"
         message={t('restore.offerMessage')}
         onRestore={restoreUserData}
       />,
@@ -63,22 +65,24 @@ export function useAutomaticBackup(): void {
   });
 
   useEffect(() => {
-    let backedUpUserData = selectUserData(getState());
-    const canReplaceBackup = preserveInheritedBackup(
+    const launchUserData = selectUserData(getState());
+    let backedUpUserData = launchUserData;
+    let preservation = preserveInheritedBackup(
       files,
-      backedUpUserData,
-    ).then(
-      backup => {
-        if (backup) offerRestore(backup);
-        return true;
-      },
-      () => false,
+      launchUserData,
+      offerRestore,
     );
+    // `backUpChanges` retries a failed copy.
+    preservation.catch(noop);
 
     async function backUpChanges() {
       const userData = selectUserData(getState());
-      if (userData === backedUpUserData || !(await canReplaceBackup)) return;
+      if (userData === backedUpUserData) return;
+      preservation = preservation.catch(() =>
+        preserveInheritedBackup(files, launchUserData),
+      );
       try {
+        await preservation;
         await files.replaceDocument(
           automatic,
           serializeBackup(userData, new Date().toISOString()),

@@ -8,17 +8,22 @@ import { useLocale } from '@app/i18n/LocaleProvider';
 import { useReduxStore } from '@app/redux/hooks';
 import { selectUserData } from '@app/redux/selectors/tables';
 
+type PlanningStep = IteratorResult<number, ImportResult>;
+
+const INITIAL_STEP: PlanningStep = { value: 0 };
+
 /** Plans one chunk per timer. Until it is `done`, `value` is the progress from 0 to 1. */
 export function useImportPlan(
   text: string,
   dateOrder: DateOrder | undefined,
-): IteratorResult<number, ImportResult> {
+): PlanningStep {
   const { language } = useLocale();
   const { getState } = useReduxStore();
   const today = useToday();
-  const [step, setStep] = useState<IteratorResult<number, ImportResult>>({
-    value: 0,
-  });
+  const [latest, setLatest] = useState<{
+    dateOrder?: DateOrder;
+    step: PlanningStep;
+  }>({ step: INITIAL_STEP });
 
   useEffect(() => {
     const planner = planImport(text, {
@@ -31,12 +36,12 @@ export function useImportPlan(
     let timer = setTimeout(planNextChunk, 0);
 
     function planNextChunk() {
-      const nextStep = planner.next();
-      setStep(nextStep);
-      if (!nextStep.done) timer = setTimeout(planNextChunk, 0);
+      const step = planner.next();
+      setLatest({ dateOrder, step });
+      if (!step.done) timer = setTimeout(planNextChunk, 0);
     }
     return () => clearTimeout(timer);
   }, [text, dateOrder, language, today, getState]);
 
-  return step;
+  return latest.dateOrder === dateOrder ? latest.step : INITIAL_STEP;
 }

@@ -74,7 +74,7 @@ export function CsvImportScreen({
       </ImportStep>
     );
   }
-  if (!plan.dateAmbiguity) return <ImportPreview plan={plan} />;
+  if (dateOrder || !plan.dateAmbiguity) return <ImportPreview plan={plan} />;
 
   return (
     <ImportStep>

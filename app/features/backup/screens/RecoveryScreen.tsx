@@ -8,17 +8,33 @@ import { SheetHost } from '@app/components/sheets/SheetHost';
 import type { UserData } from '@app/data/entities';
 import { NewerSchemaError } from '@app/data/migrations';
 import { createUnsavedState } from '@app/redux/persistence/loadState';
-import { readAllEntries } from '@app/redux/persistence/storageBatches';
 import { writeState } from '@app/redux/persistence/writeState';
 import { useServices } from '@app/services/ServicesContext';
+import type { KeyValueStorage } from '@app/services/types';
 
 import { BackupSources } from '../components/BackupSources';
 import { FileTaskRow } from '../components/FileTaskRow';
-import { UNREADABLE_DATA_DOCUMENT } from '../documentNames';
+import {
+  BACKUP_DOCUMENTS,
+  type BackupSource,
+  UNREADABLE_DATA_DOCUMENT,
+} from '../documentNames';
 
 interface Props {
   loadError: unknown;
   onReload(): void;
+}
+
+/** Reads one key per call, so that an unreadable value, written as null, fails no other. */
+async function serializeRawData(storage: KeyValueStorage): Promise<string> {
+  const entries = {};
+  for (const key of await storage.getAllKeys()) {
+    Object.assign(
+      entries,
+      await storage.getMany([key]).catch(() => ({ [key]: null })),
+    );
+  }
+  return JSON.stringify(entries);
 }
 
 /** Shown in place of the app when the stored data cannot be loaded. */
@@ -28,7 +44,7 @@ export function RecoveryScreen({ loadError, onReload }: Props): ReactNode {
   const cause = loadError instanceof NewerSchemaError ? 'newer' : 'unreadable';
 
   async function shareRawData() {
-    const content = JSON.stringify(await readAllEntries(storage));
+    const content = await serializeRawData(storage);
     await sharing.shareFile({
       fileName: 'pennyshelf-raw-data.json',
       mimeType: 'application/json',
@@ -36,14 +52,19 @@ export function RecoveryScreen({ loadError, onReload }: Props): ReactNode {
     });
   }
 
-  async function restoreUserData(userData: UserData) {
-    // A storage that cannot be read must not block the restore.
-    const entries = await readAllEntries(storage).catch(() => undefined);
-    if (entries)
+  async function restoreUserData(userData: UserData, source: BackupSource) {
+    const { automatic, beforeRestore } = BACKUP_DOCUMENTS;
+    await files.replaceDocument(
+      UNREADABLE_DATA_DOCUMENT,
+      await serializeRawData(storage),
+    );
+    // The automatic backup can be newer than the file, and the next change replaces it.
+    if (source === 'pickedFile' && (await files.hasDocument(automatic))) {
       await files.replaceDocument(
-        UNREADABLE_DATA_DOCUMENT,
-        JSON.stringify(entries),
+        beforeRestore,
+        await files.readDocument(automatic),
       );
+    }
 
     await writeState(
       storage,
