@@ -15,11 +15,30 @@ import { Row } from '@app/components/rows/Row';
 import { GroupLabel, Section } from '@app/components/rows/Section';
 import { SwitchRow } from '@app/components/rows/SwitchRow';
 import { Screen } from '@app/components/screens/Screen';
+import { Caption } from '@app/components/Text';
 import type { ImportPlan } from '@app/data/csv/importPlan';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { operations } from '@app/redux/userDataSlice';
 
 import { SkippedRowEntry } from './SkippedRowEntry';
+
+function NamesRow({
+  title,
+  entities,
+}: {
+  title: string;
+  entities: readonly { name: string }[];
+}) {
+  const { formatNames } = useLocale();
+  const names = formatNames(entities.map(({ name }) => name));
+
+  return (
+    <Row
+      title={title}
+      subtitle={<Caption numberOfLines={3}>{names}</Caption>}
+    />
+  );
+}
 
 export function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
   const { t } = useTranslation();
@@ -77,16 +96,10 @@ export function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
             onChange={setIsPurchases}
           />
           {newProducts.length > 0 && (
-            <Row
-              title={t('csv.newProducts')}
-              subtitle={formatNames(newProducts.map(({ name }) => name))}
-            />
+            <NamesRow title={t('csv.newProducts')} entities={newProducts} />
           )}
           {newStores.length > 0 && (
-            <Row
-              title={t('csv.newStores')}
-              subtitle={formatNames(newStores.map(({ name }) => name))}
-            />
+            <NamesRow title={t('csv.newStores')} entities={newStores} />
           )}
           {ignoredColumns.length > 0 && (
             <Row

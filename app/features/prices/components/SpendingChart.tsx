@@ -1,27 +1,42 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import sortBy from 'lodash-es/sortBy';
+import sumBy from 'lodash-es/sumBy';
 import uniq from 'lodash-es/uniq';
+import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { Box } from '@app/components/Box';
 import { Inline } from '@app/components/Inline';
 import { Caption } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import { StoreDot } from '@app/features/stores/components/StoreMarks';
+import { ColorDot } from '@app/features/stores/components/StoreMarks';
 import { useStoreColor } from '@app/features/stores/hooks/useStoreColor';
 import { joinDetails } from '@app/i18n/joinDetails';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectMonthSpending } from '@app/redux/selectors/spending';
 import { selectStoreTable } from '@app/redux/selectors/tables';
+import { useAppTheme } from '@app/theme/ThemeContext';
 
 const BAR_HEIGHT = 104;
+/** The stores after these, by spending, share one series. */
+const MAX_NAMED_STORE_COUNT = 5;
 
 interface Props {
   months: readonly string[];
   highlightedMonth: string;
   onMonthPress(month: string): void;
+}
+
+function sumStoreTotals(
+  groups: readonly { key?: string; total: number }[],
+  storeIds: readonly (string | undefined)[],
+): number {
+  return sumBy(
+    groups.filter(({ key }) => storeIds.includes(key)),
+    'total',
+  );
 }
 
 /** One bar per month, stacked by store. */
@@ -30,6 +45,8 @@ export function SpendingChart({
   highlightedMonth,
   onMonthPress,
 }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const { formatDate, formatMoney, formatStore } = useLocale();
   const getStoreColor = useStoreColor();
   const stores = useAppSelector(selectStoreTable);
@@ -43,11 +60,28 @@ export function SpendingChart({
   const highestTotal = Math.max(
     ...Object.values(spendingByMonth).map(({ total }) => total),
   );
-  const storeIds = uniq(
-    Object.values(spendingByMonth).flatMap(({ byStore }) =>
-      byStore.map(({ key }) => key),
-    ),
+  const groups = Object.values(spendingByMonth).flatMap(
+    ({ byStore }) => byStore,
   );
+  const rankedStoreIds = sortBy(
+    uniq(groups.map(({ key }) => key)),
+    storeId => -sumStoreTotals(groups, [storeId]),
+  );
+  const otherStoreIds = rankedStoreIds.slice(MAX_NAMED_STORE_COUNT);
+  const series = rankedStoreIds
+    .slice(0, MAX_NAMED_STORE_COUNT)
+    .map(storeId => ({
+      storeIds: [storeId],
+      label: formatStore(stores[storeId ?? '']),
+      color: getStoreColor(storeId),
+    }));
+  if (otherStoreIds.length > 0) {
+    series.push({
+      storeIds: otherStoreIds,
+      label: t('common.moreCount', { count: otherStoreIds.length }),
+      color: colors.textPrimary,
+    });
+  }
 
   return (
     <>
@@ -68,23 +102,21 @@ export function SpendingChart({
               {total === 0 && (
                 <Box background="outline" style={styles.emptyBar} />
               )}
-              {sortBy(byStore, ({ key }) => storeIds.indexOf(key)).map(
-                group => (
+              {total > 0 &&
+                series.map(({ storeIds, color }) => (
                   <View
-                    key={group.key ?? ''}
+                    key={storeIds.join()}
                     style={{
-                      height: (group.total / highestTotal) * BAR_HEIGHT,
+                      height:
+                        (sumStoreTotals(byStore, storeIds) / highestTotal) *
+                        BAR_HEIGHT,
                     }}
                   >
                     <View
-                      style={[
-                        styles.segment,
-                        { backgroundColor: getStoreColor(group.key) },
-                      ]}
+                      style={[styles.segment, { backgroundColor: color }]}
                     />
                   </View>
-                ),
-              )}
+                ))}
             </View>
             <Caption variant="small" numberOfLines={1}>
               {formatDate(month, 'shortMonth')}
@@ -93,12 +125,10 @@ export function SpendingChart({
         ))}
       </View>
       <Inline style={styles.legend}>
-        {storeIds.map((storeId = '') => (
-          <View key={storeId} style={styles.legendEntry}>
-            <StoreDot storeId={storeId} />
-            <Caption style={styles.legendName}>
-              {formatStore(stores[storeId])}
-            </Caption>
+        {series.map(({ storeIds, label, color }) => (
+          <View key={storeIds.join()} style={styles.legendEntry}>
+            <ColorDot color={color} />
+            <Caption style={styles.legendName}>{label}</Caption>
           </View>
         ))}
       </Inline>

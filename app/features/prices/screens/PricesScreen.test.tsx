@@ -8,6 +8,7 @@ import {
 } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import {
+  advanceTime,
   fillField,
   pressButton,
   pressOption,
@@ -105,6 +106,28 @@ describe('spending', () => {
     expect(
       screen.getByText('1 purchase has no price and isn’t counted.'),
     ).toBeOnTheScreen();
+  });
+
+  it('names the five stores with the most spending and groups the others', async () => {
+    const stores = [1, 2, 3, 4, 5, 6, 7].map(number =>
+      buildStore({ name: `Store ${number}` }),
+    );
+    const purchases = stores.map(({ id }, index) =>
+      buildPurchase({ storeId: id, totalPrice: index + 1 }),
+    );
+
+    await openPrices({ stores, purchases });
+
+    expect(
+      screen.getAllByText(/^Store \d|more$/).map(text => text.props.children),
+    ).toEqual([
+      'Store 7',
+      'Store 6',
+      'Store 5',
+      'Store 4',
+      'Store 3',
+      '2 more',
+    ]);
   });
 
   it('shows the categories of a tapped month', async () => {

@@ -7,15 +7,8 @@ import { RADII } from '@app/theme/metrics';
 
 import { useStoreColor } from '../hooks/useStoreColor';
 
-export function StoreDot({
-  storeId,
-}: {
-  storeId: string | undefined;
-}): ReactNode {
-  const getStoreColor = useStoreColor();
-  return (
-    <View style={[styles.dot, { backgroundColor: getStoreColor(storeId) }]} />
-  );
+export function ColorDot({ color }: { color: string }): ReactNode {
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
 }
 
 export function StoreAvatar({ store }: { store: Store }): ReactNode {

@@ -7,7 +7,8 @@ import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectStore } from '@app/redux/selectors/stores';
 
-import { StoreDot } from './StoreMarks';
+import { useStoreColor } from '../hooks/useStoreColor';
+import { ColorDot } from './StoreMarks';
 
 interface Props {
   storeId: string | undefined;
@@ -18,12 +19,13 @@ interface Props {
 /** A row title with the store's color and name. */
 export function StoreName({ storeId, children }: Props): ReactNode {
   const { formatStore } = useLocale();
+  const getStoreColor = useStoreColor();
   const store = useAppSelector(state => selectStore(state, storeId));
 
   return (
     <Inline>
       <View style={styles.label}>
-        <StoreDot storeId={storeId} />
+        <ColorDot color={getStoreColor(storeId)} />
         <Text weight="medium" style={styles.name}>
           {formatStore(store)}
         </Text>
