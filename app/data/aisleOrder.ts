@@ -34,13 +34,12 @@ export function groupByCategory(
     .filter(category => category !== '' && !isBuiltInCategory(category))
     .sort(getCollator(locale).compare);
 
-  return [
-    ...completeCategoryOrder(storeOrder, customCategories),
-    undefined,
-  ].flatMap(category => {
-    const groupRows = rowsByCategory.get(category ?? '');
-    return groupRows ? { category, rows: groupRows } : [];
-  });
+  return [...completeCategoryOrder(storeOrder, customCategories), undefined]
+    .map(category => ({
+      category,
+      rows: rowsByCategory.get(category ?? '') ?? [],
+    }))
+    .filter(group => group.rows.length > 0);
 }
 
 /** The cart is ordered by check-off, latest first. A checked row in `exitingIds` stays in its category. */

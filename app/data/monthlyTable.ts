@@ -59,7 +59,9 @@ export function insertByDate<Entry extends DatedRecord>(
   record: Entry,
 ): Entry[] {
   const index = sortedLastIndexBy(records, record, ({ date }) => date);
-  return [...records.slice(0, index), record, ...records.slice(index)];
+  const newRecords = [...records];
+  newRecords.splice(index, 0, record);
+  return newRecords;
 }
 
 export function buildProductIndex<Entry extends DatedRecord>(
@@ -84,10 +86,12 @@ export function updateProductIndex<Entry extends DatedRecord>(
   previous: { table: MonthlyTable<Entry>; index: ProductIndex<Entry> },
   table: MonthlyTable<Entry>,
 ): ProductIndex<Entry> {
-  const [month, ...otherChangedMonths] = listMonths({
-    ...previous.table,
-    ...table,
-  }).filter(key => previous.table[key] !== table[key]);
+  const months = new Set(
+    Object.keys(previous.table).concat(Object.keys(table)),
+  );
+  const [month, ...otherChangedMonths] = [...months].filter(
+    key => previous.table[key] !== table[key],
+  );
   if (month === undefined) return previous.index;
   if (otherChangedMonths.length > 0) return buildProductIndex(table);
 

@@ -1,3 +1,4 @@
+import { memoizeByReference } from '@app/data/memoizeByReference';
 import type { RawTables } from '@app/data/migrations';
 import { getTableKeys } from '@app/data/tableEntries';
 
@@ -64,6 +65,16 @@ export function findChangedPartitionKeys(
   return partitionKeys;
 }
 
+const serializeRecord = memoizeByReference((record: object) =>
+  JSON.stringify(record),
+);
+
+/** A tap changes one record of a list or a month, so the JSON of the others is reused. */
+function serializeRecords(entryKey: string, records: unknown): string {
+  if (!Array.isArray(records)) return EMPTY_PARTITION;
+  return `{${JSON.stringify(entryKey)}:[${records.map(serializeRecord).join(',')}]}`;
+}
+
 export function serializePartition(
   tables: RawTables,
   partitionKey: string,
@@ -72,6 +83,11 @@ export function serializePartition(
   const suffix = partitionKey.slice(tableName.length);
   const table = tables[tableName] ?? {};
   const getSuffix = SUFFIX_GETTERS[tableName];
+  if (getSuffix === getEntrySuffix) {
+    const entryKey = suffix.slice(1);
+    return serializeRecords(entryKey, table[entryKey]);
+  }
+
   const entryKeys = getTableKeys(table).filter(
     entryKey => getSuffix?.(entryKey) === suffix,
   );
