@@ -139,3 +139,10 @@ body {
     width: 0;
   }
 }
+
+/* As on a phone, a covered screen keeps its layout. Under display: none,
+   FlashList measures its rows as 0 high, mounts them all and loses its offset. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -155,6 +155,14 @@ test.describe('the scroll position', () => {
 
     expect(await getScrollOffset(app)).toBe(1500);
   });
+
+  test('survives a return from another screen', async ({ app, page }) => {
+    await page.getByTestId('comparison-chip').click();
+    await app.pressButton('Back');
+    await app.waitUntilStable();
+
+    expect(await getScrollOffset(app)).toBe(1500);
+  });
 });
 
 test('a sheet takes the focus and returns it', async ({ app, page }) => {
