@@ -31,6 +31,7 @@ const logicProject = {
 
 const screenProjects = ['ios', 'android'].map(platform => ({
   ...baseProject,
+  clearMocks: true,
   displayName: platform,
   fakeTimers: { enableGlobally: true },
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },

@@ -51,7 +51,10 @@ export function completeReactNativeWeb(fontScale: number): void {
     currentlyFocusedInput: () => document.activeElement,
   });
   Object.assign(Appearance, { setColorScheme: () => undefined });
-  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: focusElement });
+  Object.assign(AccessibilityInfo, {
+    announceForAccessibilityWithOptions: () => undefined,
+    sendAccessibilityEvent: focusElement,
+  });
   addEventListener('scroll', resetClippedScroll, { capture: true });
   defineBackHandler();
   defineFontScale(fontScale);

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** The default covers every animation and deferred selector. */
@@ -22,4 +22,10 @@ export const pressTab = name =>
 export async function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
+}
+
+export function getAnnouncements() {
+  return jest
+    .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+    .mock.calls.map(([message]) => message);
 }

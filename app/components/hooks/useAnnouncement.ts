@@ -2,7 +2,10 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 export function announceMessage(message: string): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  // Without `queue`, a focus change cuts the message off on iOS.
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+    queue: true,
+  });
 }
 
 /** Reads `message` aloud whenever it changes. iOS has no live regions. */

@@ -11,7 +11,7 @@ import type { ColorName } from '@app/theme/themes';
 import { Caption, Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** From this font scale on, `value` and `control` go below the title. */
+/** From this font scale on, `value` and `wideControl` go below the title. */
 const STACKED_FONT_SCALE = 1.4;
 
 export interface RowProps extends AccessibilityProps {
@@ -23,8 +23,10 @@ export interface RowProps extends AccessibilityProps {
   value?: ReactNode;
   /** A small trailing mark, such as a chevron. */
   accessory?: ReactNode;
-  /** Trailing controls with their own press targets. */
+  /** Trailing icon buttons, with their own press targets. */
   control?: ReactNode;
+  /** A trailing control with text, such as a stepper. */
+  wideControl?: ReactNode;
   onPress?(): void;
 }
 
@@ -36,14 +38,16 @@ export function Row({
   value,
   accessory,
   control,
+  wideControl,
   onPress,
   ...accessibilityProps
 }: RowProps): ReactNode {
   const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const hasTrailingControl = Boolean(control || (wideControl && !isStacked));
   const contentStyle = [
     styles.content,
     picture ? styles.contentWithPicture : undefined,
-    control ? styles.contentWithControl : undefined,
+    hasTrailingControl && styles.contentWithControl,
   ];
   const content = (
     <>
@@ -67,33 +71,41 @@ export function Row({
   );
 
   return (
-    <View style={!isStacked && styles.row}>
-      {onPress ? (
-        <Touchable
-          {...accessibilityProps}
-          onPress={onPress}
-          style={[contentStyle, !isStacked && styles.fill]}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View
-          accessible
-          {...accessibilityProps}
-          style={[contentStyle, !isStacked && styles.fill]}
-        >
-          {content}
+    <View>
+      <View style={styles.row}>
+        {onPress ? (
+          <Touchable
+            {...accessibilityProps}
+            onPress={onPress}
+            style={contentStyle}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View accessible {...accessibilityProps} style={contentStyle}>
+            {content}
+          </View>
+        )}
+        {hasTrailingControl && (
+          <View style={styles.controls}>
+            {!isStacked && wideControl}
+            {control}
+          </View>
+        )}
+      </View>
+      {isStacked && wideControl && (
+        <View style={[styles.controls, styles.stackedControl]}>
+          {wideControl}
         </View>
       )}
-      {control && <View style={styles.control}>{control}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  fill: { flex: 1 },
   content: {
+    flex: 1,
     alignItems: 'center',
     flexDirection: 'row',
     gap: 8,
@@ -107,7 +119,8 @@ const styles = StyleSheet.create({
   picture: { alignItems: 'center', marginEnd: 4, minWidth: 42 },
   texts: { flex: 1 },
   value: { alignItems: 'flex-end', maxWidth: '50%', paddingEnd: 2 },
-  control: {
+  stackedControl: { paddingEnd: 12 },
+  controls: {
     alignItems: 'center',
     flexDirection: 'row',
     justifyContent: 'flex-end',

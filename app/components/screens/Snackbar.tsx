@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 
 import { useAppSelector } from '@app/redux/hooks';
 import { undoOperation } from '@app/redux/rootReducer';
-import { dismissNotice } from '@app/redux/statusSlice';
+import { dismissNotice, showNotice } from '@app/redux/statusSlice';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '@app/theme/metrics';
 
 import { Box } from '../Box';
@@ -15,7 +15,8 @@ import { HasOpenSheetContext } from '../sheets/sheetContexts';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-const NOTICE_DURATION_MS = 6000;
+const UNDO_DURATION_MS = 6000;
+const MESSAGE_DURATION_MS = 3000;
 
 export function Snackbar({ bottomInset }: { bottomInset: number }): ReactNode {
   const { t } = useTranslation();
@@ -31,14 +32,14 @@ export function Snackbar({ bottomInset }: { bottomInset: number }): ReactNode {
     announceMessage(notice.message);
     const timer = setTimeout(
       () => dispatch(dismissNotice()),
-      NOTICE_DURATION_MS,
+      notice.isUndoable ? UNDO_DURATION_MS : MESSAGE_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [notice, dispatch]);
 
   function handleUndoPress() {
     dispatch(undoOperation());
-    announceMessage(t('common.undone'));
+    dispatch(showNotice({ message: t('common.undone'), isUndoable: false }));
   }
 
   if (!notice) return null;

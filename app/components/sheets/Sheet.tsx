@@ -130,6 +130,8 @@ export function Sheet({
         <Pressable
           aria-hidden
           tabIndex={-1}
+          // The second press of a double tap on the opener lands here.
+          disabled={!isSettled}
           onPress={requestClose}
           style={styles.fill}
         />

@@ -4,27 +4,27 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountFields } from '@app/components/forms/AmountFields';
 import { useFieldSchemas } from '@app/components/forms/useFieldSchemas';
+import { useIsNarrowLayout } from '@app/components/hooks/useIsNarrowLayout';
 import { useRunOperation } from '@app/components/hooks/useRunOperation';
 import { IconButton } from '@app/components/IconButton';
 import { ProductTile } from '@app/components/PictureTile';
 import { Caption, Text } from '@app/components/Text';
-import type { ListItem, Product } from '@app/data/entities';
 import type { Amount } from '@app/data/units';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { operations } from '@app/redux/userDataSlice';
 
-interface Props {
-  item: ListItem;
-  product: Product;
-  /** The unit chosen on a product's first use becomes its default unit. */
-  isFirstUse: boolean;
-}
+import type { Addition } from '../hooks/useAddItem';
 
 /** Edits the amount of the item that was just added. */
-export function AddedItemBar({ item, product, isFirstUse }: Props): ReactNode {
+export function AddedItemBar({
+  item,
+  product,
+  isFirstUse,
+}: Addition): ReactNode {
   const { t } = useTranslation();
   const { formatQuantityInput } = useLocale();
   const runOperation = useRunOperation();
+  const isNarrow = useIsNarrowLayout();
   const schemas = useFieldSchemas();
   const [quantityText, setQuantityText] = useState(
     formatQuantityInput(item.quantity),
@@ -49,7 +49,7 @@ export function AddedItemBar({ item, product, isFirstUse }: Props): ReactNode {
 
   const summary = (
     <View style={styles.summary}>
-      <ProductTile product={product} />
+      {!isNarrow && <ProductTile product={product} />}
       <View style={styles.texts}>
         <Text weight="medium" numberOfLines={1}>
           {product.name}
@@ -83,6 +83,11 @@ export function AddedItemBar({ item, product, isFirstUse }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', flexDirection: 'row' },
-  texts: { flex: 1, paddingStart: 10 },
+  summary: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 8,
+    marginEnd: -8,
+  },
+  texts: { flex: 1 },
 });

@@ -39,13 +39,15 @@ export function CartHeaderRow({
           <Text color="textSecondary">
             {t('common.itemCount', { count: itemCount })}
           </Text>
-          <Icon
-            name={isExpanded ? 'chevron-up' : 'chevron-down'}
-            color="textSecondary"
-          />
         </Inline>
       }
-      control={
+      accessory={
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          color="textSecondary"
+        />
+      }
+      wideControl={
         hasFinishButton && (
           <View style={styles.finishButton}>
             <TextButton

@@ -34,9 +34,14 @@ export function ItemSuggestions({
   const { t } = useTranslation();
   const { formatAmount } = useLocale();
   const navigation = useAppNavigation();
-  const restock = useRestock();
+  const restockItems = useRestock();
   const { quickPicks, lowStockRows, productsToBuyAgain } = suggestions;
   const hiddenRowCount = lowStockRows.length - MAX_LOW_STOCK_ROW_COUNT;
+  const areAllListed = lowStockRows.every(row => findListedItem(row.product));
+  const restockAction = {
+    label: t('addItem.addAll'),
+    onPress: () => restockItems(list, lowStockRows),
+  };
 
   return (
     <>
@@ -60,10 +65,7 @@ export function ItemSuggestions({
         <View>
           <Heading
             title={t('inventory.runningLow')}
-            action={{
-              label: t('addItem.addAll'),
-              onPress: () => restock(list, lowStockRows),
-            }}
+            action={areAllListed ? undefined : restockAction}
           />
           <Section
             hasPictures

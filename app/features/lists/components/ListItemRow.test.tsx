@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
@@ -10,7 +9,12 @@ import {
   type UserDataFixture,
 } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { advanceTime, pressButton, pressCheckbox } from '@test/userActions';
+import {
+  advanceTime,
+  getAnnouncements,
+  pressButton,
+  pressCheckbox,
+} from '@test/userActions';
 
 async function openList(fixture?: UserDataFixture) {
   const app = await renderApp({
@@ -25,7 +29,6 @@ async function openList(fixture?: UserDataFixture) {
 
 const getCheckbox = () => screen.getByRole('checkbox', { name: 'Milk' });
 const getRow = () => screen.getByRole('button', { name: /^Milk/ });
-const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
 it('shows the amount, the target price, the last price and the note', async () => {
   await openList({ priceRecords: [buildPriceRecord({ unitPrice: 1.4 })] });
@@ -64,15 +67,11 @@ describe('a check-off', () => {
 
   it('is announced, and so is its Undo', async () => {
     await openList();
-    announceMock.mockClear();
 
     await pressCheckbox('Milk');
     await pressButton('Undo');
 
-    expect(announceMock.mock.calls).toEqual([
-      ['In the cart: Milk'],
-      ['Undone'],
-    ]);
+    expect(getAnnouncements()).toEqual(['In the cart: Milk', 'Undone']);
   });
 
   it('leaves no stock or purchase after Undo', async () => {
@@ -152,7 +151,7 @@ describe('an uncheck on a later day', () => {
 
       await pressButton(choice);
 
-      expect(announceMock).toHaveBeenLastCalledWith('Back on the list: Milk');
+      expect(getAnnouncements().at(-1)).toBe('Back on the list: Milk');
     },
   );
 

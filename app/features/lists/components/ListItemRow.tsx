@@ -88,21 +88,22 @@ export const ListItemRow = memo(function ListItemRow({
             <PriceText>{formatMoney(actualTotal)}</PriceText>
           )
         }
-        control={
-          <>
-            {isInCart && actualTotal === undefined && (
-              <TextButton
-                label={t('prices.add')}
-                accessibilityLabel={t('prices.addFor', { name: product.name })}
-                onPress={editPrice}
-              />
-            )}
-            <CheckButton
-              label={product.name}
-              isChecked={item.checked}
-              onPress={handleCheckPress}
+        wideControl={
+          isInCart &&
+          actualTotal === undefined && (
+            <TextButton
+              label={t('prices.add')}
+              accessibilityLabel={t('prices.addFor', { name: product.name })}
+              onPress={editPrice}
             />
-          </>
+          )
+        }
+        control={
+          <CheckButton
+            label={product.name}
+            isChecked={item.checked}
+            onPress={handleCheckPress}
+          />
         }
         onPress={() => openSheet(<ListItemSheet row={row} />)}
         onDelete={deleteRow}

@@ -5,6 +5,7 @@ import { Chip } from '@app/components/Chip';
 import { ChipRow } from '@app/components/ChipGroup';
 import { useAppNavigation } from '@app/components/hooks/useAppNavigation';
 import { useDeferredSelector } from '@app/components/hooks/useDeferredSelector';
+import { useIsNarrowLayout } from '@app/components/hooks/useIsNarrowLayout';
 import { useRunOperation } from '@app/components/hooks/useRunOperation';
 import { useToday } from '@app/components/hooks/useToday';
 import { ChoiceSheet } from '@app/components/sheets/ChoiceSheet';
@@ -58,6 +59,7 @@ function ComparisonChip({ listId }: { listId: string }) {
   const { formatMoney } = useLocale();
   const navigation = useAppNavigation();
   const today = useToday();
+  const isNarrow = useIsNarrowLayout();
   const selectComparison = useCallback(
     (state: RootState) => selectStoreComparison(state, listId, today),
     [listId, today],
@@ -71,7 +73,7 @@ function ComparisonChip({ listId }: { listId: string }) {
       tone={saving && 'accent'}
       label={
         cheapest && saving
-          ? t('compare.saveAt', {
+          ? t(isNarrow ? 'compare.save' : 'compare.saveAt', {
               amount: formatMoney(saving.amount),
               store: cheapest.store.name,
             })

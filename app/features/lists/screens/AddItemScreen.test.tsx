@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
@@ -13,6 +12,7 @@ import { renderApp } from '@test/renderApp';
 import {
   advanceTime,
   fillField,
+  getAnnouncements,
   pressButton,
   pressOption,
 } from '@test/userActions';
@@ -84,9 +84,7 @@ describe('Return', () => {
 
     await submitText('bread');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Bread added to Weekly',
-    );
+    expect(getAnnouncements().at(-1)).toBe('Bread added to Weekly');
   });
 
   it.each([
