@@ -136,6 +136,12 @@ describe('category', () => {
     },
   );
 
+  it('follows the majority of the entries over the last one', () => {
+    const categories = 'Drinks, Sodas, Colas, Sugar';
+
+    expect(parseProduct({ categories }).category).toBe('beverages');
+  });
+
   it('is not classified by the root of a long list', () => {
     const categories =
       'Plant-based foods and beverages, Plant-based foods, Regional specialties';

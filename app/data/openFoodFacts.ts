@@ -1,3 +1,4 @@
+import countBy from 'lodash-es/countBy';
 import maxBy from 'lodash-es/maxBy';
 import unescape from 'lodash-es/unescape';
 import upperFirst from 'lodash-es/upperFirst';
@@ -60,9 +61,13 @@ function classifyCategoryEntries(
   const specificEntries = entries.length > 2 ? entries.slice(1) : entries;
   const names = specificEntries.map(formatCategoryEntry);
   const matchesPerLanguage = languages.map(language =>
-    names.flatMap(name => classifyProduct(name, language) ?? []),
+    names.flatMap(name => classifyProduct(name, language)?.category ?? []),
   );
-  return maxBy(matchesPerLanguage, matches => matches.length)?.at(-1)?.category;
+  const categories = maxBy(matchesPerLanguage, matches => matches.length) ?? [];
+
+  // The most frequent category wins, and of equally frequent ones the most specific.
+  const counts = countBy(categories);
+  return maxBy(categories.reverse(), category => counts[category]);
 }
 
 function getLastReadableEntry(entries: string[]): string {
