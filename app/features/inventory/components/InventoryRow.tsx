@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import { useIsNarrowLayout } from '@app/components/hooks/useIsNarrowLayout';
 import { useRunOperation } from '@app/components/hooks/useRunOperation';
 import { ProductTile } from '@app/components/PictureTile';
 import { QuantityStepper } from '@app/components/QuantityStepper';
@@ -29,6 +30,7 @@ export const InventoryRow = memo(function InventoryRow({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useLocale();
+  const isNarrow = useIsNarrowLayout();
   const openSheet = useOpenSheet();
   const runOperation = useRunOperation();
   const { item, product } = row;
@@ -51,8 +53,8 @@ export const InventoryRow = memo(function InventoryRow({
       itemId={item.id}
       title={name}
       subtitle={<StockStatus row={row} />}
-      picture={<ProductTile product={product} />}
-      control={
+      picture={!isNarrow && <ProductTile product={product} />}
+      wideControl={
         <View style={styles.stepper}>
           <QuantityStepper
             name={name}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@app/components/Button';
+import { useDoubleTapGuard } from '@app/components/hooks/doubleTap';
 import { useRunOperation } from '@app/components/hooks/useRunOperation';
 import type { IconName } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';
@@ -12,7 +13,6 @@ import { Screen } from '@app/components/screens/Screen';
 import { ScrollContent } from '@app/components/screens/ScrollContent';
 import { useOpenSheet } from '@app/components/sheets/sheetContexts';
 import { type BuiltInLocation, isBuiltInLocation } from '@app/data/locations';
-import { useDoubleTapGuard } from '@app/features/products/hooks/useDoubleTapGuard';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectInventoryTable } from '@app/redux/selectors/tables';
 import { operations } from '@app/redux/userDataSlice';

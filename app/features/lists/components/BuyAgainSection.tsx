@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import { useTouchPause } from '@app/components/hooks/doubleTap';
 import { useToday } from '@app/components/hooks/useToday';
 import { Heading } from '@app/components/rows/Section';
 import type { Product } from '@app/data/entities';
@@ -12,12 +13,10 @@ import { useAppSelector } from '@app/redux/hooks';
 import { selectLastUsedList } from '@app/redux/selectors/lists';
 import { selectProductsToBuyAgain } from '@app/redux/selectors/products';
 
-import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
-
 export function BuyAgainSection(): ReactNode {
   const { t } = useTranslation();
   const addToList = useAddToList();
-  const { guardStyle, startGuard } = useDoubleTapGuard();
+  const { pauseStyle, pauseTouches } = useTouchPause();
   const today = useToday();
   const list = useAppSelector(selectLastUsedList);
   const products = useAppSelector(state =>
@@ -27,12 +26,12 @@ export function BuyAgainSection(): ReactNode {
 
   function addProduct(product: Product) {
     const amount = getDefaultAmount(product.defaultUnit);
-    startGuard();
+    pauseTouches();
     addToList(list, [{ candidate: product, amount }]);
   }
 
   return (
-    <View style={guardStyle}>
+    <View style={pauseStyle}>
       <Heading title={t('addItem.buyAgain')} />
       <ProductGrid
         candidates={products}

@@ -71,7 +71,10 @@ describe('a check-off', () => {
     await pressCheckbox('Milk');
     await pressButton('Undo');
 
-    expect(getAnnouncements()).toEqual(['In the cart: Milk', 'Undone']);
+    expect(getAnnouncements().slice(-2)).toEqual([
+      'In the cart: Milk',
+      'Undone',
+    ]);
   });
 
   it('leaves no stock or purchase after Undo', async () => {

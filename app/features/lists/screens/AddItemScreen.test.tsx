@@ -210,13 +210,20 @@ describe('Add all', () => {
     inventory: [buildInventoryItem()],
   };
 
-  it('adds the low items once', async () => {
+  it('adds the low items', async () => {
     const { loadItemTexts } = await openAddItem(LOW_STOCK);
 
     await pressButton('Add all');
-    await pressButton('Add all');
 
     expect(await loadItemTexts()).toEqual(['3 pcs Milk']);
+  });
+
+  it('is hidden once every low item is on the list', async () => {
+    await openAddItem(LOW_STOCK);
+
+    await pressButton('Add all');
+
+    expect(screen.queryByRole('button', { name: 'Add all' })).toBeNull();
   });
 
   it('is reversed by Undo', async () => {

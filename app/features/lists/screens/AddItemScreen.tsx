@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountFields } from '@app/components/forms/AmountFields';
 import { SearchField } from '@app/components/forms/SearchField';
+import { useTouchPause } from '@app/components/hooks/doubleTap';
 import { useAppNavigation } from '@app/components/hooks/useAppNavigation';
 import { DeletedEntityScreen } from '@app/components/screens/DeletedEntityScreen';
 import { ModalScreen } from '@app/components/screens/Screen';
@@ -19,7 +20,6 @@ import type { ScreenProps } from '@app/routes';
 import { AddedItemBar } from '../components/AddedItemBar';
 import { ItemSuggestions } from '../components/ItemSuggestions';
 import { useAddItem } from '../hooks/useAddItem';
-import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useSearchAmount } from '../hooks/useSearchAmount';
 import { useSuggestions } from '../hooks/useSuggestions';
 
@@ -27,7 +27,7 @@ function AddItem({ list }: { list: ShoppingList }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const suggestions = useSuggestions();
-  const { guardStyle, startGuard } = useDoubleTapGuard();
+  const { pauseStyle, pauseTouches } = useTouchPause();
   const { fieldProps, parsedItem, search } = useItemSearch();
   const searchAmount = useSearchAmount(parsedItem);
   const { lastAddition, findListedItem, getUsualUnit, addItem } =
@@ -44,7 +44,7 @@ function AddItem({ list }: { list: ShoppingList }) {
   }
 
   function handleResultSelect(candidate: ProductCandidate) {
-    startGuard();
+    pauseTouches();
     addSearchedItem(candidate);
   }
 
@@ -90,7 +90,7 @@ function AddItem({ list }: { list: ShoppingList }) {
       toolbar={searchField}
       footer={renderFooter()}
     >
-      <View style={[styles.content, guardStyle]}>
+      <View style={[styles.content, pauseStyle]}>
         <ScrollContent key={search ? 'results' : 'suggestions'}>
           {search ? (
             <CandidateResults

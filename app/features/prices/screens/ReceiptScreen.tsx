@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@app/components/Box';
 import { Button } from '@app/components/Button';
+import { useDoubleTapGuard } from '@app/components/hooks/doubleTap';
 import { GroupedList } from '@app/components/rows/GroupedList';
 import { DeletedEntityScreen } from '@app/components/screens/DeletedEntityScreen';
 import { Screen } from '@app/components/screens/Screen';
@@ -12,7 +13,6 @@ import { summarizeSpending } from '@app/data/spending';
 import { getTripPurchases } from '@app/data/trips';
 import { useAddToList } from '@app/features/products/hooks/useAddToList';
 import { useChooseList } from '@app/features/products/hooks/useChooseList';
-import { useDoubleTapGuard } from '@app/features/products/hooks/useDoubleTapGuard';
 import { joinDetails } from '@app/i18n/joinDetails';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
+import { useDoubleTapGuard } from '@app/components/hooks/doubleTap';
 import { useAppNavigation } from '@app/components/hooks/useAppNavigation';
 import { useRunOperation } from '@app/components/hooks/useRunOperation';
 import { IconButton } from '@app/components/IconButton';
@@ -29,7 +30,6 @@ import { PriceRecordRow } from '../components/PriceRecordRow';
 import { ProductMenuSheet } from '../components/ProductMenuSheet';
 import { ProductOverview } from '../components/ProductOverview';
 import { StorePricesCard } from '../components/StorePricesCard';
-import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 
 function ProductActions({ product }: { product: Product }) {
   const { t } = useTranslation();

@@ -3,13 +3,15 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow } from '@app/components/Button';
+import { useDoubleTapGuard } from '@app/components/hooks/doubleTap';
+import { useAnnouncement } from '@app/components/hooks/useAnnouncement';
 import { useCloseScreen } from '@app/components/hooks/useAppNavigation';
 import { ProductTile } from '@app/components/PictureTile';
 import { Row } from '@app/components/rows/Row';
 import { ConfirmationSheet } from '@app/components/sheets/ConfirmationSheet';
 import { SheetRows } from '@app/components/sheets/Sheet';
 import { useOpenSheet } from '@app/components/sheets/sheetContexts';
-import { useDoubleTapGuard } from '@app/features/products/hooks/useDoubleTapGuard';
+import { joinDetails } from '@app/i18n/joinDetails';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectList } from '@app/redux/selectors/lists';
 import type { ScreenProps } from '@app/routes';
@@ -35,6 +37,8 @@ export function BatchScannerScreen({
     useBatchScan(additions);
   const { addedProducts, undoAddition } = additions;
   const lastProduct = addedProducts.at(-1);
+  const countText = t('batch.addedCount', { count: addedProducts.length });
+  useAnnouncement(joinDetails(lastProduct?.name, countText));
 
   usePreventRemove(queuedCount > 0, ({ data: { action } }) => {
     openSheet(
@@ -52,8 +56,7 @@ export function BatchScannerScreen({
     <>
       <SheetRows>
         <Row
-          aria-live="polite"
-          title={t('batch.addedCount', { count: addedProducts.length })}
+          title={countText}
           subtitle={lastProduct?.name ?? t('batch.hint')}
           picture={<ProductTile product={lastProduct ?? {}} />}
         />
