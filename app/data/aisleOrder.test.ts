@@ -47,15 +47,17 @@ describe('groupListRows', () => {
   ].map(fields => ({ item: buildListItem(fields), product: buildProduct() }));
 
   it('puts the latest check-off first in the cart', () => {
-    const { cartRows } = groupListRows(rows, [], [], 'en');
+    const { cartRows } = groupListRows(rows, row => row.item, [], 'en');
 
     expect(cartRows.map(row => row.item.id)).toEqual(['later', 'earlier']);
   });
 
-  it('keeps an exiting row in its category', () => {
-    const [group] = groupListRows(rows, ['later'], [], 'en').categoryGroups;
+  it('positions a row by its shown item', () => {
+    const getShownItem = row => ({ ...row.item, checked: !row.item.checked });
 
-    expect(group.rows.map(row => row.item.id)).toEqual(['unchecked', 'later']);
+    const { cartRows } = groupListRows(rows, getShownItem, [], 'en');
+
+    expect(cartRows.map(row => row.item.id)).toEqual(['unchecked']);
   });
 });
 

@@ -4,6 +4,7 @@ import partition from 'lodash-es/partition';
 import sortBy from 'lodash-es/sortBy';
 
 import { BUILT_IN_CATEGORIES, isBuiltInCategory } from './categories';
+import type { ListItem } from './entities';
 import type { ListRow } from './listTotals';
 import { getCollator } from './text';
 
@@ -42,20 +43,20 @@ export function groupByCategory(
     .filter(group => group.rows.length > 0);
 }
 
-/** The cart is ordered by check-off, latest first. A checked row in `exitingIds` stays in its category. */
+/** The cart is ordered by check-off, latest first. `getShownItem` gives the item state that positions a row. */
 export function groupListRows(
   rows: readonly ListRow[],
-  exitingIds: readonly string[],
+  getShownItem: (row: ListRow) => ListItem,
   storeOrder: readonly string[],
   locale: string,
 ): { categoryGroups: CategoryGroup[]; cartRows: ListRow[] } {
   const [cartRows, uncheckedRows] = partition(
     rows,
-    ({ item }) => item.checked && !exitingIds.includes(item.id),
+    row => getShownItem(row).checked,
   );
   return {
     categoryGroups: groupByCategory(uncheckedRows, storeOrder, locale),
-    cartRows: orderBy(cartRows, row => row.item.checkedAt, 'desc'),
+    cartRows: orderBy(cartRows, row => getShownItem(row).checkedAt, 'desc'),
   };
 }
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import partition from 'lodash-es/partition';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@app/components/Chip';
@@ -12,7 +11,7 @@ import { GroupedList } from '@app/components/rows/GroupedList';
 import { GroupLabel } from '@app/components/rows/Section';
 import { TabScreen } from '@app/components/screens/Screen';
 import { ScrollContent } from '@app/components/screens/ScrollContent';
-import { createProductMatcher } from '@app/data/productSearch';
+import { groupStockRows } from '@app/data/inventory';
 import { useRestock } from '@app/features/lists/hooks/useRestock';
 import { useChooseList } from '@app/features/products/hooks/useChooseList';
 import { useLocale } from '@app/i18n/LocaleProvider';
@@ -61,12 +60,11 @@ export function InventoryScreen(): ReactNode {
   const location = locationOptions.find(
     ({ value }) => value === chosenLocation,
   )?.value;
-  const isMatch = createProductMatcher(query);
-  const rows = allRows.filter(
-    row =>
-      (!location || row.item.location === location) && isMatch(row.product),
+  const { rowCount, lowRows, rowsByLocation } = groupStockRows(
+    allRows,
+    { query, location },
+    isInLowGroup,
   );
-  const [lowRows, otherRows] = partition(rows, isInLowGroup);
   const restockAction = {
     label: t('addToList.addAll'),
     onPress: () => chooseList(list => restockItems(list, lowRows)),
@@ -82,7 +80,7 @@ export function InventoryScreen(): ReactNode {
     ...locationOptions.map(({ value, label }) => ({
       key: `location/${value}`,
       header: <GroupLabel title={label} />,
-      items: otherRows.filter(row => row.item.location === value),
+      items: rowsByLocation.get(value) ?? [],
     })),
   ];
 
@@ -139,7 +137,7 @@ export function InventoryScreen(): ReactNode {
         groups={groups}
         getItemKey={row => row.item.id}
         renderItem={row => <InventoryRow row={row} onStep={holdGroup} />}
-        footer={rows.length === 0 && emptyState}
+        footer={rowCount === 0 && emptyState}
       />
     </TabScreen>
   );

@@ -5,8 +5,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import orderBy from 'lodash-es/orderBy';
-import partition from 'lodash-es/partition';
 
 import {
   GroupedList,
@@ -14,7 +12,7 @@ import {
   type ListGroup,
 } from '@app/components/rows/GroupedList';
 import { GroupLabel } from '@app/components/rows/Section';
-import { groupByCategory } from '@app/data/aisleOrder';
+import { groupListRows } from '@app/data/aisleOrder';
 import type { ListItem } from '@app/data/entities';
 import type { ListRow } from '@app/data/listTotals';
 import { useLocale } from '@app/i18n/LocaleProvider';
@@ -62,16 +60,14 @@ export function ListItems({ listId }: { listId: string }): ReactNode {
     setIsCartExpanded(!isCartExpanded);
   }
 
-  const [cartRows, uncheckedRows] = partition(
+  const { categoryGroups, cartRows } = groupListRows(
     rows,
-    row => getItemBeforeToggle(row).checked,
-  );
-  const isComplete = uncheckedRows.length === 0;
-  const categoryGroups = groupByCategory(
-    uncheckedRows,
+    getItemBeforeToggle,
     store?.categoryOrder ?? [],
     locale,
-  ).map(group => ({
+  );
+  const isComplete = categoryGroups.length === 0;
+  const aisleGroups = categoryGroups.map(group => ({
     key: `category/${group.category ?? ''}`,
     header: <GroupLabel title={formatCategory(group.category)} />,
     items: group.rows,
@@ -87,9 +83,7 @@ export function ListItems({ listId }: { listId: string }): ReactNode {
         onToggle={toggleCart}
       />
     ),
-    items: isCartExpanded
-      ? orderBy(cartRows, row => getItemBeforeToggle(row).checkedAt, 'desc')
-      : [],
+    items: isCartExpanded ? cartRows : [],
   };
 
   return (
@@ -97,9 +91,7 @@ export function ListItems({ listId }: { listId: string }): ReactNode {
       ref={listRef}
       hasPictures
       header={isComplete && <TripCompleteCard listId={listId} />}
-      groups={
-        cartRows.length > 0 ? [...categoryGroups, cartGroup] : categoryGroups
-      }
+      groups={cartRows.length > 0 ? [...aisleGroups, cartGroup] : aisleGroups}
       getItemKey={row => row.item.id}
       renderItem={row => (
         <ListItemRow

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,7 @@ import {
   parseItemText,
 } from '@app/data/itemText/parseItemText';
 import { LENGTH_LIMITS } from '@app/data/limits';
+import { prepareSearch } from '@app/data/prepareSearch';
 import {
   type CandidateSearch,
   searchCandidates,
@@ -17,6 +18,7 @@ import { findProductByName } from '@app/data/products';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectProductTable } from '@app/redux/selectors/tables';
+import { ANIMATION_DURATION_MS } from '@app/theme/metrics';
 
 interface ItemSearch {
   fieldProps: FieldProps;
@@ -41,6 +43,14 @@ export function useItemSearch(): ItemSearch {
   const { language, locale, region } = useLocale();
   const products = useAppSelector(selectProductTable);
   const [text, setText] = useState('');
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => prepareSearch(products, { language, region }),
+      ANIMATION_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [products, language, region]);
 
   const parsedItem = parseItemText(
     text,
