@@ -80,6 +80,7 @@ describe('parseListText', () => {
     '| Item | Qty |\n|:--|--:|\n| rice | 1.5 kg |',
     'rice\t1.5 kg\t\t',
     '7\trice\t1,5\tkg',
+    '7\trice\t1.5 kg',
     'Item\tQty\tUnit\nrice\t1.5\tkg',
   ])('reads the spreadsheet cells %j', text => {
     expect(parseEnglishList(text)).toEqual([RICE]);

@@ -1,6 +1,6 @@
 import { getNameKey } from '@app/data/text';
 
-import { matchAmount } from './amountPatterns';
+import { type AmountMatch, matchAmount } from './amountPatterns';
 import { cleanText } from './cleanText';
 import { parseAmount } from './parseAmount';
 import { type ParsedItem, parseItemText } from './parseItemText';
@@ -30,6 +30,19 @@ export function splitCells(line: string): string[] {
   return line.split(delimiter).map(cleanText).filter(Boolean);
 }
 
+/** A number with a unit takes precedence over a row number or a price. */
+function findAmountIndex(
+  amounts: (AmountMatch | undefined)[],
+  nameIndex: number,
+  unitIndex: number,
+): number {
+  if (amounts[unitIndex - 1]) return unitIndex - 1;
+  const indexes = amounts.flatMap((amount, index) =>
+    amount && index !== nameIndex ? index : [],
+  );
+  return indexes.find(index => amounts[index]?.unitWord) ?? indexes[0] ?? -1;
+}
+
 /**
  * Reads a name, a quantity and a unit from `cells` in any order. The other
  * cells after the name become the note. Returns `undefined` for a header row.
@@ -57,10 +70,7 @@ export function parseSpreadsheetRow(
   const unitIndex = units.findIndex(
     (unit, index) => unit && index !== nameIndex,
   );
-  // The number before the unit wins over a row number or a price.
-  const amountIndex = amounts[unitIndex - 1]
-    ? unitIndex - 1
-    : amounts.findIndex((amount, index) => amount && index !== nameIndex);
+  const amountIndex = findAmountIndex(amounts, nameIndex, unitIndex);
 
   const name = cells[nameIndex] ?? '';
   const match = amounts[amountIndex];
