@@ -20,7 +20,7 @@ export interface AmountMatch {
 const MAX_MATCH_LENGTH = 2 * LENGTH_LIMITS.productName;
 
 /** Japanese characters need no space between a name and its amount. */
-const JAPANESE = '[ぁ-ヿ一-鿿ｦ-ﾟ]';
+const JAPANESE_CHARACTER = '[ぁ-ヿ一-鿿ｦ-ﾟ]';
 /** Single digits only: "80/20" describes the product. */
 const FRACTION = String.raw`(?:\d+[ -])?\d[/⁄]\d|(?:\d+ ?)?[¼-¾⅐-⅞]`;
 const DECIMAL = String.raw`\d{1,3}(?:['’]\d{3})+|\d{1,3}(?: 000)+|\d+(?:[.,]\d+)*|[.,]\d+`;
@@ -31,8 +31,8 @@ const SMALL_COUNT = String.raw`(?<number>[1-9]|[12]\d|30)`;
 const YEAR = String.raw`(?:19|20)\d\d\b`;
 const TIMES = '[xх×✕*]';
 const SEPARATOR = '(?: ?[:=、…] ?|[,;] | [-–—] |[–—])';
-const FIRST_NAME = String.raw`(?<name>.*?[^\s,;:=–—-])`;
-const LAST_NAME = String.raw`(?<name>[^\s%°&+/=×*–—-].*)`;
+const LEADING_NAME = String.raw`(?<name>.*?[^\s,;:=–—-])`;
+const TRAILING_NAME = String.raw`(?<name>[^\s%°&+/=×*–—-].*)`;
 
 /** Longest first, so that "fl oz" wins over "fl". Matches nothing if `words` is empty. */
 function createAlternation(words: string[]): string {
@@ -48,7 +48,7 @@ const getPatterns = memoize((language: Language) => {
   const unitWord = createAlternation(
     listUnitWords(language).map(({ word }) => word),
   );
-  const numberWord = `${createAlternation([...one, ...half])}(?=[ -]|${JAPANESE})`;
+  const numberWord = `${createAlternation([...one, ...half])}(?=[ -]|${JAPANESE_CHARACTER})`;
   const numberLabel = createAlternation([
     ...PHRASES.en.numberLabels,
     ...numberLabels,
@@ -69,32 +69,32 @@ const getPatterns = memoize((language: Language) => {
     `(?<number>${FRACTION}|${decimal}|${numberWord})[ -]?` +
     String.raw`(?<unitWord>${unitWord})\.?` +
     String.raw`(?: ?${TIMES} ?(?<multiplierAfter>\d+))?`;
-  const gap = `(?:${SEPARATOR}| |(?<=${JAPANESE}))`;
+  const gap = `(?:${SEPARATOR}| |(?<=${JAPANESE_CHARACTER}))`;
 
   // Ordered from the most explicit amount to the least.
   const itemSources = [
     // 2 kg potatoes, 2 x 500g pasta
-    `${measure}(?:${SEPARATOR}| (?:${connector}|${TIMES} )?|の|(?<=[a-z])(?=${JAPANESE}))${LAST_NAME}`,
+    `${measure}(?:${SEPARATOR}| (?:${connector}|${TIMES} )?|の|(?<=[a-z])(?=${JAPANESE_CHARACTER}))${TRAILING_NAME}`,
     // 3x eggs
-    String.raw`${NUMBER} ?(?:${TIMES} |[×*](?!\d)|x(?=${JAPANESE}))${LAST_NAME}`,
+    String.raw`${NUMBER} ?(?:${TIMES} |[×*](?!\d)|x(?=${JAPANESE_CHARACTER}))${TRAILING_NAME}`,
     // x3 eggs
-    `${TIMES}${NUMBER} ${LAST_NAME}`,
+    `${TIMES}${NUMBER} ${TRAILING_NAME}`,
     // flour (500 g)
-    String.raw`(?!\d+ )${FIRST_NAME} ?\( ?${measure} ?\)`,
+    String.raw`(?!\d+ )${LEADING_NAME} ?\( ?${measure} ?\)`,
     // flour 500 g
-    String.raw`(?!\d+ [^%])${FIRST_NAME}${gap}(?:${TIMES} ?)?${measure}`,
+    String.raw`(?!\d+ [^%])${LEADING_NAME}${gap}(?:${TIMES} ?)?${measure}`,
     // milk x2
-    String.raw`${FIRST_NAME}(?:${gap}${TIMES}|(?<!\d)[×*]) ?${NUMBER}`,
+    String.raw`${LEADING_NAME}(?:${gap}${TIMES}|(?<!\d)[×*]) ?${NUMBER}`,
     // milk 2x
-    `${FIRST_NAME}${gap}${NUMBER} ?${TIMES}`,
+    `${LEADING_NAME}${gap}${NUMBER} ?${TIMES}`,
     // milk (2)
-    String.raw`${FIRST_NAME} ?\( ?(?!${YEAR})${TIMES}?${NUMBER}${TIMES}? ?\)`,
+    String.raw`${LEADING_NAME} ?\( ?(?!${YEAR})${TIMES}?${NUMBER}${TIMES}? ?\)`,
     // milk: 2
-    String.raw`${FIRST_NAME}(?<!\d)${SEPARATOR}${NUMBER}`,
+    String.raw`${LEADING_NAME}(?<!\d)${SEPARATOR}${NUMBER}`,
     // 2 apples
-    `(?!${range})${NUMBER}(?: [-–—])? ${LAST_NAME}`,
+    `(?!${range})${NUMBER}(?: [-–—])? ${TRAILING_NAME}`,
     // eggs 12
-    String.raw`${FIRST_NAME}(?<!(?:^| )${numberLabel}\.?)${gap}${SMALL_COUNT}`,
+    String.raw`${LEADING_NAME}(?<!(?:^| )${numberLabel}\.?)${gap}${SMALL_COUNT}`,
   ];
 
   return {

@@ -87,12 +87,12 @@ function parseLineContent(
 }
 
 /**
- * Reads one item per line. `language` is a language code or a BCP 47 tag.
+ * Reads one item per line. `locale` is a language code or a BCP 47 tag.
  * Name length, note length and item count are not checked against their limits.
  */
 export function parseListText(
   text: string,
-  language: string,
+  locale: string,
   isSavedProductName: (name: string) => boolean,
 ): ParsedLine[] {
   const items: ParsedLine[] = [];
@@ -111,7 +111,7 @@ export function parseListText(
     const { content, isChecked } = isSavedProductName(trimmedLine)
       ? { content: trimmedLine, isChecked: false }
       : removeLineMarkers(trimmedLine);
-    const item = parseLineContent(content, language, isSavedProductName);
+    const item = parseLineContent(content, locale, isSavedProductName);
     if (item?.name) items.push({ ...item, isChecked });
   }
   return items;
@@ -139,8 +139,8 @@ function formatItemLines(item: SharedItem, locale: string): string[] {
 export function formatListText(
   listName: string,
   items: readonly SharedItem[],
-  language: string,
+  locale: string,
 ): string {
-  const itemLines = items.flatMap(item => formatItemLines(item, language));
+  const itemLines = items.flatMap(item => formatItemLines(item, locale));
   return [`${cleanText(listName)}:`, '', ...itemLines].join('\n');
 }

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { millisecondsInMinute } from 'date-fns/constants';
 import uniq from 'lodash-es/uniq';
 
 import { isLanguage, type Language } from '@app/data/languages';
@@ -39,17 +40,19 @@ export function createBarcodeLookup({
   contact,
   deviceLocale,
 }: BarcodeLookupOptions): BarcodeLookup {
-  let requestTimes: number[] = [];
+  let requestTimestamps: number[] = [];
 
   return {
     async lookup(barcode) {
-      requestTimes = requestTimes.filter(time => Date.now() - time < 60_000);
-      if (requestTimes.length >= MAX_REQUESTS_PER_MINUTE) {
+      requestTimestamps = requestTimestamps.filter(
+        timestamp => Date.now() - timestamp < millisecondsInMinute,
+      );
+      if (requestTimestamps.length >= MAX_REQUESTS_PER_MINUTE) {
         throw new RangeError(
-          `barcode ${barcode} exceeds ${MAX_REQUESTS_PER_MINUTE} requests per minute`,
+          `Lookup of barcode ${barcode} exceeds the limit of ${MAX_REQUESTS_PER_MINUTE} requests per minute`,
         );
       }
-      requestTimes.push(Date.now());
+      requestTimestamps.push(Date.now());
 
       // On iOS, axios's `timeout` limits idle time and not the whole request.
       const abortController = new AbortController();
