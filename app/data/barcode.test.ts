@@ -5,6 +5,7 @@ import {
   findProductByInStorePrefix,
   formatBarcode,
   parseBarcode,
+  parseTypedBarcode,
 } from './barcode';
 
 const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 1000 };
@@ -228,5 +229,17 @@ describe('formatBarcode', () => {
       }),
       PROPERTY_OPTIONS,
     );
+  });
+});
+
+describe('parseTypedBarcode', () => {
+  it('prefers the format of 8 digits that matches a saved product', () => {
+    const products = [{ barcodes: ['0000001234558'] }];
+
+    expect(parseTypedBarcode(products, '01234558')?.gtin).toBe('0000001234558');
+  });
+
+  it('uses the first format of 8 digits if no product matches', () => {
+    expect(parseTypedBarcode([], '01234558')?.gtin).toBe('0012345000058');
   });
 });

@@ -1,12 +1,15 @@
 import { buildInventoryItem, buildProduct, TODAY } from '@test/factories';
 
 import {
+  canStockInUnit,
+  getCarriedExpiryDate,
   getExpiryWarningDays,
   getRestockAmount,
   getRoundedRestockAmount,
   groupStockRows,
   isLowStock,
   type StockRow,
+  suggestInventoryFields,
 } from './inventory';
 import type { Unit } from './units';
 
@@ -28,9 +31,12 @@ describe('isLowStock', () => {
     [2.001, 2, false],
     [0, undefined, true],
     [0.001, undefined, false],
-  ])('for stock %d and threshold %s is %s', (quantity, threshold, isLow) => {
-    expect(isLowStock(buildRow(quantity, 'kg', threshold))).toBe(isLow);
-  });
+  ])(
+    'is true at or below the threshold, which defaults to 0: stock %d, threshold %s gives %s',
+    (quantity, threshold, isLow) => {
+      expect(isLowStock(buildRow(quantity, 'kg', threshold))).toBe(isLow);
+    },
+  );
 
   it.each([
     [2, false],
@@ -115,5 +121,86 @@ describe('groupStockRows', () => {
     [{ query: 'milk', location: 'pantry' }, 1],
   ])('counts the rows that match %j', (filter, rowCount) => {
     expect(groupStockRows(rows, filter, isLowStock).rowCount).toBe(rowCount);
+  });
+});
+
+describe('getCarriedExpiryDate', () => {
+  it.each([
+    [0, '2027-03-14', undefined],
+    [0, '2027-03-15', '2027-03-15'],
+    [1, '2027-03-14', '2027-03-14'],
+  ])(
+    'clears only a passed date at quantity 0: quantity %d and %s give %s',
+    (quantity, expiryDate, expected) => {
+      const item = buildInventoryItem({ quantity, expiryDate });
+
+      expect(getCarriedExpiryDate(item, TODAY)).toBe(expected);
+    },
+  );
+});
+
+describe('canStockInUnit', () => {
+  it('accepts any unit without a threshold or a target price', () => {
+    expect(canStockInUnit(buildProduct(), 'kg')).toBe(true);
+  });
+
+  it.each([{ lowStockThreshold: 0 }, { targetPrice: 2 }])(
+    'rejects a unit that cannot convert for a product with %j',
+    fields => {
+      expect(canStockInUnit(buildProduct(fields), 'kg')).toBe(false);
+    },
+  );
+
+  it('accepts a unit that converts through the package size', () => {
+    const product = buildProduct({
+      targetPrice: 2,
+      packageSize: { quantity: 500, unit: 'g' },
+    });
+
+    expect(canStockInUnit(product, 'kg')).toBe(true);
+  });
+});
+
+describe('suggestInventoryFields for 500 g', () => {
+  function suggestFields(productFields, stock?) {
+    return suggestInventoryFields(
+      buildProduct(productFields),
+      stock,
+      { quantity: 500, unit: 'g' },
+      TODAY,
+    );
+  }
+
+  it("creates stock in the location of the product's category", () => {
+    expect(suggestFields({ category: 'dairy' })).toEqual({
+      quantity: 500,
+      unit: 'g',
+      location: 'fridge',
+    });
+  });
+
+  it('uses the default amount if the product cannot be stocked in g', () => {
+    expect(suggestFields({ lowStockThreshold: 2 })).toMatchObject({
+      quantity: 1,
+      unit: 'pcs',
+    });
+  });
+
+  it('adds to existing stock in the unit of that stock', () => {
+    const stock = buildInventoryItem({ quantity: 2, unit: 'kg' });
+
+    expect(suggestFields({}, stock)).toMatchObject({
+      quantity: 2.5,
+      unit: 'kg',
+    });
+  });
+
+  it('adds nothing to existing stock in a unit that cannot convert', () => {
+    const stock = buildInventoryItem({ quantity: 2, unit: 'pcs' });
+
+    expect(suggestFields({}, stock)).toMatchObject({
+      quantity: 2,
+      unit: 'pcs',
+    });
   });
 });

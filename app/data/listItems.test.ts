@@ -51,9 +51,9 @@ describe('isCheckedBefore', () => {
     ['never', undefined, false],
   ])(
     'compares the local date of a row checked %s',
-    (_name, checkedAt, isExpected) => {
+    (_name, checkedAt, expected) => {
       expect(isCheckedBefore(buildListItem({ checkedAt }), TODAY)).toBe(
-        isExpected,
+        expected,
       );
     },
   );

@@ -1,4 +1,4 @@
-import { migrateTables, type Migration } from './migrations';
+import { migrateTables, type Migration, NewerSchemaError } from './migrations';
 
 const migrations: Migration[] = [
   tables => ({ ...tables, addedInVersion2: {} }),
@@ -17,3 +17,7 @@ it.each([
     expect(Object.keys(tables)).toEqual(expectedTableNames);
   },
 );
+
+it('rejects a schemaVersion above the supported maximum', () => {
+  expect(() => migrateTables({}, 4, migrations)).toThrow(NewerSchemaError);
+});

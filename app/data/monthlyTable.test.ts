@@ -6,6 +6,7 @@ import type { PriceRecord } from './entities';
 import {
   buildProductIndex,
   getHistory,
+  insertByDate,
   type MonthlyTable,
   updateProductIndex,
 } from './monthlyTable';
@@ -60,5 +61,21 @@ describe('updateProductIndex', () => {
     );
 
     expect(getHistory(updatedIndex, 'rice')).toBe(index.get('rice'));
+  });
+});
+
+describe('insertByDate', () => {
+  it('inserts after the records of the same date and before later ones', () => {
+    const records = [
+      buildPriceRecord({ id: 'same-date', date: '2027-03-01' }),
+      buildPriceRecord({ id: 'later', date: '2027-03-02' }),
+    ];
+    const record = buildPriceRecord({ id: 'new', date: '2027-03-01' });
+
+    expect(insertByDate(records, record).map(({ id }) => id)).toEqual([
+      'same-date',
+      'new',
+      'later',
+    ]);
   });
 });

@@ -44,15 +44,15 @@ describe('compareWithUsualPrice', () => {
   it.each([
     [1.89, true],
     [1.9, false],
-  ])('sets isLowestEver for %d after 1.90 to %s', (unitPrice, isExpected) => {
-    expect(comparePrice(unitPrice, [1.9, 2])?.isLowestEver).toBe(isExpected);
+  ])('sets isLowestEver for %d after 1.90 to %s', (unitPrice, expected) => {
+    expect(comparePrice(unitPrice, [1.9, 2])?.isLowestEver).toBe(expected);
   });
 
   it.each<[string, number[], Unit]>([
     ['one earlier price', [2], 'pcs'],
     ['prices that cannot convert', [2, 2], 'kg'],
     ['a usual price of 0', [0, 0], 'pcs'],
-  ])('claims nothing from %s', (_name, earlierPrices, unit) => {
+  ])('returns undefined for %s', (_name, earlierPrices, unit) => {
     expect(comparePrice(1, earlierPrices, unit)).toBeUndefined();
   });
 });

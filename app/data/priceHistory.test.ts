@@ -45,7 +45,7 @@ describe('the cheapest store', () => {
     expect(getCheapestIds(['a', 0.3], ['b', 1.8, 'pack'])).toEqual(['a', 'b']);
   });
 
-  it('uses the package size: a pack of 6 at 1.80 beats 0.35 a piece', () => {
+  it('uses the package size: a pack of 6 at 1.80 is cheaper than 0.35 a piece', () => {
     expect(getCheapestIds(['a', 0.35], ['b', 1.8, 'pack'])).toEqual(['b']);
   });
 
@@ -63,7 +63,7 @@ describe('the cheapest store', () => {
     ]);
   });
 
-  it('is not claimed with a single store', () => {
+  it('is absent with a single store', () => {
     expect(getCheapestIds(['a', 2.1])).toEqual([]);
   });
 });

@@ -82,7 +82,7 @@ describe('compareWithUsualSpending for March', () => {
     );
   });
 
-  it('claims nothing from one earlier month', () => {
+  it('returns undefined with one earlier month', () => {
     expect(
       compareMarch({ '2027-02-01': 20, '2027-03-10': 18 }),
     ).toBeUndefined();

@@ -74,7 +74,7 @@ describe('a tie', () => {
 });
 
 describe('a saving', () => {
-  it('is claimed only on items priced at both stores', () => {
+  it('counts only items priced at both stores', () => {
     const { saving } = compareItems(
       [
         { a: 100, b: 130 },

@@ -1,4 +1,4 @@
-import { getNameKey, getSearchKey, sortByName } from './text';
+import { getNameKey, getSearchKey, sortByName, truncateText } from './text';
 
 describe('getNameKey', () => {
   it.each(['oat milk', 'Oat  Milk', ' OAT\u00a0MILK ', 'ｏａｔ\u3000ｍｉｌｋ'])(
@@ -49,5 +49,19 @@ describe('sortByName', () => {
     sortByName(items, 'en');
 
     expect(items).toEqual([{ name: 'Tea' }, { name: 'Milk' }]);
+  });
+});
+
+describe('truncateText', () => {
+  it.each([
+    [8, 'Oat milk'],
+    [5, 'Oat m'],
+    [4, 'Oat'],
+  ])('cuts to maxLength %d without a trailing space', (maxLength, expected) => {
+    expect(truncateText('Oat milk', maxLength)).toBe(expected);
+  });
+
+  it('does not split a surrogate pair', () => {
+    expect(truncateText('Milk🥛', 5)).toBe('Milk');
   });
 });

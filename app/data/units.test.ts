@@ -1,4 +1,12 @@
-import { convertQuantity, getUnitsForRegion, mergeAmounts } from './units';
+import {
+  convertQuantity,
+  getDefaultAmount,
+  getPackageAmount,
+  getPriceUnit,
+  getQuantityStep,
+  getUnitsForRegion,
+  mergeAmounts,
+} from './units';
 
 describe('convertQuantity', () => {
   it.each([
@@ -86,5 +94,52 @@ describe('getUnitsForRegion', () => {
       'l',
       'ml',
     ]);
+  });
+});
+
+it.each([
+  ['pcs', 1],
+  ['pack', 1],
+  ['kg', 0.5],
+  ['l', 0.5],
+  ['g', 100],
+  ['ml', 100],
+] as const)('steps a quantity in %s by %d', (unit, expected) => {
+  expect(getQuantityStep(unit)).toBe(expected);
+});
+
+it.each([
+  ['g', 'kg'],
+  ['ml', 'l'],
+  ['oz', 'lb'],
+  ['floz', 'gal'],
+  ['pack', 'pack'],
+] as const)('prices an amount in %s per %s', (unit, expected) => {
+  expect(getPriceUnit(unit)).toBe(expected);
+});
+
+it.each([
+  ['pcs', 1],
+  ['kg', 1],
+  ['g', 100],
+] as const)('defaults a quantity in %s to %d', (unit, quantity) => {
+  expect(getDefaultAmount(unit)).toEqual({ quantity, unit });
+});
+
+describe('getPackageAmount for a package of 250 g', () => {
+  const packageSize = { quantity: 250, unit: 'g' } as const;
+
+  it.each([
+    ['kg', 0.25],
+    ['pcs', 1],
+  ] as const)('converts one package to %s: %d', (unit, quantity) => {
+    expect(getPackageAmount(unit, packageSize)).toEqual({ quantity, unit });
+  });
+
+  it('returns the default amount of a unit that cannot convert', () => {
+    expect(getPackageAmount('ml', packageSize)).toEqual({
+      quantity: 100,
+      unit: 'ml',
+    });
   });
 });

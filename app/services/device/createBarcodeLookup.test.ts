@@ -64,6 +64,17 @@ describe('request', () => {
     expect(requests).toHaveLength(15);
   });
 
+  it('sends requests again one minute after reaching the limit', async () => {
+    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(0);
+    const { lookup } = createLookup();
+    await Promise.all(Array.from({ length: 15 }, () => lookup(BARCODE)));
+
+    nowSpy.mockReturnValue(60_000);
+    await lookup(BARCODE);
+
+    expect(requests).toHaveLength(16);
+  });
+
   it('sends the barcode and the three field names', async () => {
     await createLookup().lookup(BARCODE);
 
