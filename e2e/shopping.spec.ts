@@ -147,7 +147,7 @@ test.describe('the scroll position', () => {
         Math.max(...elements.map(element => element.scrollTop)),
       );
 
-  test('survives a check-off', async ({ app, page }) => {
+  test('is unchanged after a check-off', async ({ app, page }) => {
     // Clicking a locator could scroll it into view.
     await page.mouse.click(345, 400);
     await expect(app.findText(/^In the cart/)).toBeVisible();
@@ -156,7 +156,10 @@ test.describe('the scroll position', () => {
     expect(await getScrollOffset(app)).toBe(1500);
   });
 
-  test('survives a return from another screen', async ({ app, page }) => {
+  test('is unchanged after a return from another screen', async ({
+    app,
+    page,
+  }) => {
     await page.getByTestId('comparison-chip').click();
     await app.pressButton('Back');
     await app.waitUntilStable();

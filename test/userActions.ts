@@ -24,6 +24,15 @@ export async function fillField(label, text) {
   await advanceTime();
 }
 
+/** The price field's label varies with the unit, but its placeholder does not. */
+export function getPriceField() {
+  return screen.getByPlaceholderText('0.00');
+}
+
+export function fillPrice(text) {
+  fireEvent.changeText(getPriceField(), text);
+}
+
 export function getAnnouncements() {
   return jest
     .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)

@@ -27,7 +27,7 @@ async function pickFile(files, text) {
 }
 
 describe('export', () => {
-  const FORMULA_NAME = {
+  const FORMULA_NAME_FIXTURE = {
     products: [buildProduct({ id: 'milk', name: '=1+1' })],
     stores: [buildStore()],
     priceRecords: [buildPriceRecord({ storeId: 'greenway' })],
@@ -50,7 +50,7 @@ describe('export', () => {
   });
 
   it('shares a price history whose import adds nothing', async () => {
-    const { files, sharing } = await openCsv(FORMULA_NAME);
+    const { files, sharing } = await openCsv(FORMULA_NAME_FIXTURE);
     await pressButton(/Export price history/);
 
     await pickFile(files, sharing.sharedFiles[0].content);
@@ -74,13 +74,20 @@ describe('export', () => {
 });
 
 describe('import preview', () => {
-  it('names the new products and stores and stores nothing yet', async () => {
-    const { files, loadUserData } = await openCsv();
+  it('names the new products and stores', async () => {
+    const { files } = await openCsv();
 
     await pickFile(files, TWO_ROWS);
 
     expect(screen.getByText('Tofu')).toBeOnTheScreen();
     expect(screen.getByText('Market')).toBeOnTheScreen();
+  });
+
+  it('saves nothing before the confirmation', async () => {
+    const { files, loadUserData } = await openCsv();
+
+    await pickFile(files, TWO_ROWS);
+
     expect((await loadUserData()).products).toEqual({});
   });
 

@@ -56,12 +56,12 @@ it.each([
 );
 
 describe('changing the unit', () => {
-  const SOLD_BY_LITRE = { products: [buildProduct({ defaultUnit: 'l' })] };
+  const LITER_UNIT_FIXTURE = { products: [buildProduct({ defaultUnit: 'l' })] };
 
   it('converts the stock', async () => {
     const { loadStock } = await openItem(
       { quantity: 2, unit: 'l' },
-      SOLD_BY_LITRE,
+      LITER_UNIT_FIXTURE,
     );
 
     await pressOption('gal');
@@ -72,7 +72,7 @@ describe('changing the unit', () => {
   });
 
   it('keeps a quantity that was just typed', async () => {
-    await openItem({ quantity: 2, unit: 'l' }, SOLD_BY_LITRE);
+    await openItem({ quantity: 2, unit: 'l' }, LITER_UNIT_FIXTURE);
 
     await fillField('At home', '500');
     await pressOption('ml');
@@ -132,11 +132,17 @@ it('sets the stock to 0 with "Used up"', async () => {
   expect((await loadStock()).quantity).toBe(0);
 });
 
-it('deletes the item with Undo', async () => {
-  const { loadStock } = await openItem({ quantity: 4 });
+it('deletes the item', async () => {
+  const { loadStock } = await openItem();
 
   await pressButton('Delete');
+
   expect(await loadStock()).toBeUndefined();
+});
+
+it('restores a deleted item on Undo', async () => {
+  const { loadStock } = await openItem({ quantity: 4 });
+  await pressButton('Delete');
 
   await pressButton('Undo');
   expect((await loadStock()).quantity).toBe(4);

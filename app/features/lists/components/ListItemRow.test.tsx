@@ -56,12 +56,19 @@ it('deletes the item through its accessibility action', async () => {
 });
 
 describe('a check-off', () => {
-  it('takes one tap and gives a light haptic', async () => {
-    const { haptics } = await openList();
+  it('takes one tap', async () => {
+    await openList();
 
     await pressCheckbox('Milk');
 
     expect(getCheckbox()).toBeChecked();
+  });
+
+  it('triggers a light haptic', async () => {
+    const { haptics } = await openList();
+
+    await pressCheckbox('Milk');
+
     expect(haptics.events).toEqual(['lightImpact']);
   });
 

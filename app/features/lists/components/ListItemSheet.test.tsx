@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildList,
@@ -9,6 +9,7 @@ import {
 import { renderApp } from '@test/renderApp';
 import {
   fillField,
+  fillPrice,
   pressButton,
   pressCheckbox,
   pressOption,
@@ -146,7 +147,7 @@ describe('a checked item', () => {
     await fillField('Quantity', '3');
 
     await pressButton(/Price paid/);
-    fireEvent.changeText(screen.getByPlaceholderText('0.00'), '2');
+    fillPrice('2');
     await pressButton('Save price');
 
     expect(screen.getByRole('button', { name: /^Milk/ })).toHaveTextContent(

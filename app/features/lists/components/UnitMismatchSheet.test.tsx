@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildInventoryItem,
@@ -10,6 +10,7 @@ import {
 import { renderApp } from '@test/renderApp';
 import {
   fillField,
+  fillPrice,
   pressButton,
   pressCheckbox,
   pressSwitch,
@@ -100,7 +101,7 @@ it('opens again through Move to My Items', async () => {
 
 it('is reversed with the check-off and its price by one Undo', async () => {
   const { loadUserData } = await checkTwoPacks({ askPriceOnCheck: true });
-  fireEvent.changeText(screen.getByPlaceholderText('0.00'), '3');
+  fillPrice('3');
   await pressButton('Save price');
   await submitAmount('12');
 

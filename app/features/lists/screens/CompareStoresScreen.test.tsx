@@ -123,7 +123,7 @@ it.each([
   ['no prices', []],
   ['prices at one store', buildStorePrices('market', { milk: 2 })],
 ])(
-  'says what to record and claims nothing with %s',
+  'shows the empty state and no cheapest store with %s',
   async (_description, priceRecords) => {
     await openComparison({ priceRecords });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash-es/times';
 
+import { doubleTapButton } from '@test/doubleTap';
 import {
   buildInventoryItem,
   buildList,
@@ -9,12 +10,7 @@ import {
   buildPurchase,
 } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  pressOption,
-} from '@test/userActions';
+import { fillField, pressButton, pressOption } from '@test/userActions';
 
 const WEEKLY_LIST = {
   lists: [buildList()],
@@ -109,11 +105,8 @@ describe('creating a list', () => {
     await renderApp();
     await pressButton('Create list');
     await fillField('Name', 'Party');
-    const createButton = getButton('Create list');
 
-    fireEvent.press(createButton);
-    fireEvent.press(createButton);
-    await advanceTime();
+    await doubleTapButton('Create list');
 
     expect(screen.getAllByRole('button', { name: /^Party/ })).toHaveLength(1);
   });

@@ -1,13 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { doubleTapButton } from '@test/doubleTap';
 import { buildList, buildListItem, buildProduct } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  pressSwitch,
-} from '@test/userActions';
+import { fillField, pressButton, pressSwitch } from '@test/userActions';
 
 const FIELD_LABEL = 'One item per line';
 
@@ -57,11 +53,8 @@ describe('pasting', () => {
   it('adds the lines once after a double tap', async () => {
     const { loadUserData } = await renderApp(EMPTY_LIST);
     await pasteText('Milk');
-    const addButton = screen.getByRole('button', { name: 'Add' });
 
-    fireEvent.press(addButton);
-    fireEvent.press(addButton);
-    await advanceTime();
+    await doubleTapButton('Add');
 
     expect((await loadUserData()).listItems.weekly).toMatchObject([
       { quantity: 1 },

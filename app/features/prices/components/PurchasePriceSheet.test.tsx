@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import times from 'lodash-es/times';
 
 import {
@@ -12,6 +12,8 @@ import {
 import { renderApp } from '@test/renderApp';
 import {
   fillField,
+  fillPrice,
+  getPriceField,
   pressButton,
   pressCheckbox,
   pressOption,
@@ -47,15 +49,13 @@ async function checkMilk(fixture?: UserDataFixture) {
   };
 }
 
-const getField = () => screen.getByPlaceholderText('0.00');
-const fillPrice = (text: string) => fireEvent.changeText(getField(), text);
 const getRow = () => screen.getByRole('button', { name: /^Milk/ });
 
 describe('the suggested price', () => {
   it('is the last one at the store of the trip, selected for overtyping', async () => {
     await checkMilk();
 
-    expect(getField().props).toMatchObject({
+    expect(getPriceField().props).toMatchObject({
       value: '2.00',
       selectTextOnFocus: true,
     });
@@ -76,7 +76,7 @@ describe('the suggested price', () => {
 
     await pressOption(/Market/);
 
-    expect(getField()).toHaveDisplayValue('1.80');
+    expect(getPriceField()).toHaveDisplayValue('1.80');
   });
 
   it('becomes the line total for Total paid', async () => {
@@ -84,7 +84,7 @@ describe('the suggested price', () => {
 
     await pressOption('Total paid');
 
-    expect(getField()).toHaveDisplayValue('6.00');
+    expect(getPriceField()).toHaveDisplayValue('6.00');
   });
 });
 
@@ -118,7 +118,7 @@ describe('a typed price', () => {
 
     fillPrice('8.99');
 
-    expect(getField()).toHaveAccessibleName('Price per kg');
+    expect(getPriceField()).toHaveAccessibleName('Price per kg');
     expect(screen.getByText('= $4.50')).toBeOnTheScreen();
   });
 
@@ -153,7 +153,7 @@ describe('a typed price', () => {
     await pressButton('Save price');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(getField()).toHaveDisplayValue(text);
+    expect(getPriceField()).toHaveDisplayValue(text);
   });
 
   it('is kept when the monthly limit refuses it', async () => {
@@ -166,7 +166,7 @@ describe('a typed price', () => {
       screen.getByText('One month holds up to 5,000 prices.'),
     ).toBeOnTheScreen();
     await pressButton('OK');
-    expect(getField()).toHaveDisplayValue('2.49');
+    expect(getPriceField()).toHaveDisplayValue('2.49');
   });
 });
 
@@ -230,6 +230,6 @@ describe('from the cart', () => {
 
     await pressOption('Total paid');
 
-    expect(getField()).toHaveDisplayValue('7.50');
+    expect(getPriceField()).toHaveDisplayValue('7.50');
   });
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { doubleTapButton } from '@test/doubleTap';
 import {
@@ -8,7 +8,7 @@ import {
   buildStore,
 } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { pressButton, pressTab } from '@test/userActions';
+import { fillPrice, pressButton, pressTab } from '@test/userActions';
 
 async function openReceipt() {
   const app = await renderApp({
@@ -46,7 +46,7 @@ it('stores a missing price with the date and store of the trip', async () => {
   const { loadUserData } = await openReceipt();
 
   await pressButton(/^Basil/);
-  fireEvent.changeText(screen.getByPlaceholderText('0.00'), '1.25');
+  fillPrice('1.25');
   await pressButton('Save price');
 
   expect((await loadUserData()).priceRecords['2027-03']).toMatchObject([

@@ -20,7 +20,10 @@ async function openMenu(fixture) {
 }
 
 describe('deleting', () => {
-  const LISTED = { lists: [buildList()], listItems: [buildListItem()] };
+  const LISTED_PRODUCT_FIXTURE = {
+    lists: [buildList()],
+    listItems: [buildListItem()],
+  };
 
   it('counts the prices and stock that go with the product', async () => {
     await openMenu({
@@ -34,7 +37,7 @@ describe('deleting', () => {
   });
 
   it('names the lists that block it', async () => {
-    await openMenu(LISTED);
+    await openMenu(LISTED_PRODUCT_FIXTURE);
 
     await pressButton(/Delete product/);
 
@@ -42,7 +45,7 @@ describe('deleting', () => {
   });
 
   it('returns to Prices after removing the rows and the product', async () => {
-    const { loadUserData } = await openMenu(LISTED);
+    const { loadUserData } = await openMenu(LISTED_PRODUCT_FIXTURE);
 
     await pressButton(/Delete product/);
     await pressButton('Remove from lists');

@@ -5,6 +5,7 @@ import { buildPriceRecord, buildProduct, buildStore } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import {
   fillField,
+  fillPrice,
   pressButton,
   pressOption,
   pressTab,
@@ -66,7 +67,7 @@ describe('adding a price', () => {
     const { loadPrices } = await openMilk();
 
     await pressButton('Add price');
-    fireEvent.changeText(screen.getByPlaceholderText('0.00'), '1,19');
+    fillPrice('1,19');
     await pressOption('Greenway');
     await pressButton(/Today|Mar 15/);
     await pressOption(/March 3, 2027/);
@@ -84,7 +85,7 @@ describe('adding a price', () => {
 
     await pressButton('Add price');
     await pressOption('Total paid');
-    fireEvent.changeText(screen.getByPlaceholderText('0.00'), '1.71');
+    fillPrice('1.71');
     await fillField('Quantity', '180');
     await pressButton('Save price');
 
@@ -96,7 +97,7 @@ describe('adding a price', () => {
 
     await pressButton('Add price');
     await pressOption('pcs');
-    fireEvent.changeText(screen.getByPlaceholderText('0.00'), '2');
+    fillPrice('2');
 
     expect(screen.queryByText(/^=/)).toBeNull();
   });
@@ -120,7 +121,7 @@ describe('adding a price', () => {
     await fillField('Quantity', 'abc');
 
     await pressOption(/^Price per/);
-    fireEvent.changeText(screen.getByPlaceholderText('0.00'), '0');
+    fillPrice('0');
     await pressButton('Save price');
 
     expect(await loadPrices()).toMatchObject([{ unitPrice: 0 }]);
@@ -130,7 +131,7 @@ describe('adding a price', () => {
     await openMilk();
 
     await pressButton('Add price');
-    fireEvent.changeText(screen.getByPlaceholderText('0.00'), '1.299');
+    fillPrice('1.299');
     await pressButton('Save price');
 
     expect(screen.getByRole('alert')).toHaveTextContent(

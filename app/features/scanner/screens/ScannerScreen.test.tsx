@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { scanBarcode } from '@test/deviceEvents';
 import { doubleTapButton } from '@test/doubleTap';
@@ -13,7 +14,6 @@ import {
 
 const FOUND_CODE = '3017620422003';
 const UNKNOWN_CODE = '4006381333931';
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function openScanner(fixture = {}, overrides) {
   const app = await renderApp(fixture, overrides);
@@ -25,13 +25,20 @@ async function openScanner(fixture = {}, overrides) {
   };
 }
 
-it('prefills the form and credits Open Food Facts', async () => {
+it('prefills the form with a found product', async () => {
   const { camera } = await openScanner();
 
   await scanBarcode(camera, FOUND_CODE);
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Nutella');
   expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Ferrero');
+});
+
+it('credits Open Food Facts for a found product', async () => {
+  const { camera } = await openScanner();
+
+  await scanBarcode(camera, FOUND_CODE);
+
   expect(screen.getByText(/Open Food Facts \(ODbL\)/)).toBeOnTheScreen();
 });
 
@@ -98,7 +105,7 @@ it.each([
     await scanBarcode(camera, FOUND_CODE);
     await pressButton('Cancel');
 
-    jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+    jest.setSystemTime(Date.now() + dayCount * millisecondsInDay);
     await scanBarcode(camera, FOUND_CODE);
 
     expect(barcodeLookup.requestedBarcodes).toHaveLength(expectedRequestCount);
