@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 export interface LookupResult {
   found: boolean;
   name?: string;
@@ -20,9 +22,8 @@ export interface LookupCacheEntry {
 /** Keyed by `barcode`. */
 export type LookupCache = Record<string, LookupCacheEntry>;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const FOUND_TTL_MS = 30 * DAY_MS;
-const NOT_FOUND_TTL_MS = 7 * DAY_MS;
+const FOUND_TTL_MS = 30 * millisecondsInDay;
+const NOT_FOUND_TTL_MS = 7 * millisecondsInDay;
 
 export function isCacheEntryExpired(
   entry: LookupCacheEntry,

@@ -109,6 +109,12 @@ describe('parsePrice', () => {
     expect(parsePrice(text, 'en', 'USD')).toEqual({ error });
   });
 
+  it('does not group by a point where the locale groups by spaces', () => {
+    expect(parsePrice('1.299', 'fr', 'EUR').error?.code).toBe(
+      'tooManyDecimals',
+    );
+  });
+
   it('rejects decimals in a currency that has none', () => {
     expect(parsePrice('198.5', 'ja', 'JPY')).toEqual({
       error: { code: 'wholeNumberRequired' },

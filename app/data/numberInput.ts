@@ -26,6 +26,10 @@ export const getDecimalSeparator: (locale: string) => '.' | ',' = memoize(
     new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.',
 );
 
+const getGroupSeparator = memoize((locale: string) =>
+  new Intl.NumberFormat(locale).format(10_000).charAt(2),
+);
+
 /** Converts full-width and Arabic-Indic digits and separators to ASCII. */
 export function normalizeDigits(text: string): string {
   return text
@@ -35,7 +39,7 @@ export function normalizeDigits(text: string): string {
     .replace(/[٬\s]/g, ' ');
 }
 
-function hasLoneGroupSeparator(digits: string, locale: string): boolean {
+function isAmbiguousQuantity(digits: string, locale: string): boolean {
   return (
     AMBIGUOUS_NUMBER.test(digits) &&
     !digits.includes(getDecimalSeparator(locale))
@@ -81,9 +85,9 @@ export function parsePrice(
   currency: string,
 ): NumberResult {
   const digits = normalizeDigits(text).trim();
-  const ungroupedDigits = hasLoneGroupSeparator(digits, locale)
-    ? digits.replace(/\D/, '')
-    : digits;
+  const isGrouped =
+    AMBIGUOUS_NUMBER.test(digits) && digits.includes(getGroupSeparator(locale));
+  const ungroupedDigits = isGrouped ? digits.replace(/\D/, '') : digits;
   return parseDigits(
     ungroupedDigits,
     getCurrencyDecimals(currency),
@@ -94,7 +98,7 @@ export function parsePrice(
 /** Accepts 0. */
 export function parseQuantity(text: string, locale: string): NumberResult {
   const digits = normalizeDigits(text).trim();
-  if (hasLoneGroupSeparator(digits, locale)) {
+  if (isAmbiguousQuantity(digits, locale)) {
     return {
       error: {
         code: 'ambiguousNumber',

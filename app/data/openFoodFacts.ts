@@ -35,7 +35,7 @@ const responseSchema = z.discriminatedUnion('status', [
 ]);
 
 /** Cuts at a nearby space if there is one, and never inside a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
+function truncateAtWordBoundary(text: string, maxLength: number): string {
   if (text.length <= maxLength) {
     return text;
   }
@@ -97,8 +97,9 @@ export function parseLookupResponse(
     getLastReadableEntry(categoryEntries);
   return {
     found: true,
-    name: truncateText(name, LENGTH_LIMITS.productName) || undefined,
-    brand: truncateText(brand, LENGTH_LIMITS.brand) || undefined,
-    category: truncateText(category, LENGTH_LIMITS.category) || undefined,
+    name: truncateAtWordBoundary(name, LENGTH_LIMITS.productName) || undefined,
+    brand: truncateAtWordBoundary(brand, LENGTH_LIMITS.brand) || undefined,
+    category:
+      truncateAtWordBoundary(category, LENGTH_LIMITS.category) || undefined,
   };
 }

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { roundMoney } from './decimal';
-import type { Product } from './entities';
+import type { Product, Purchase } from './entities';
 import { type Amount, convertExactly, getPriceUnit, type Unit } from './units';
 
 export interface Price {
@@ -61,6 +61,18 @@ export function resolvePriceInput(
   }
   const unitPrice = roundMoney(Big(input.value).div(quantity), currency);
   return { unit, unitPrice, totalPrice: input.value };
+}
+
+/** The input that reproduces both the total of `purchase` and its unit `price`. */
+export function getEnteredPrice(
+  purchase: Purchase,
+  price: Price,
+  currency: string,
+): PriceInput {
+  const { totalPrice = 0 } = purchase;
+  return calculateLineTotal(purchase, price, currency) === totalPrice
+    ? { kind: 'unitPrice', value: price.unitPrice }
+    : { kind: 'totalPrice', value: totalPrice };
 }
 
 export function getTargetPrice(product: Product): Price | undefined {

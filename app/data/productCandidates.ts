@@ -17,6 +17,7 @@ import {
   QUICK_PICK_COUNT,
 } from './products';
 import { searchProducts } from './productSearch';
+import { getTableValues } from './tableEntries';
 import { getNameKey } from './text';
 import {
   type Amount,
@@ -87,7 +88,7 @@ export function searchCandidates(
   name: string,
   market: Market,
 ): CandidateSearch {
-  const savedResults = searchProducts(Object.values(products), name).slice(
+  const savedResults = searchProducts(getTableValues(products), name).slice(
     0,
     MAX_SAVED_RESULT_COUNT,
   );
@@ -124,7 +125,7 @@ export function getQuickPickCandidates(
   products: ProductTable,
   market: Market,
 ): ProductCandidate[] {
-  const quickPicks = getQuickPicks(Object.values(products));
+  const quickPicks = getQuickPicks(getTableValues(products));
   const freeSlotCount = QUICK_PICK_COUNT - quickPicks.length;
   if (freeSlotCount <= 0) return quickPicks;
 

@@ -1,14 +1,10 @@
 import flatten from 'lodash-es/flatten';
 import groupBy from 'lodash-es/groupBy';
-import union from 'lodash-es/union';
 
-import { roundMoney } from './decimal';
 import type { Product } from './entities';
 import { memoizeByReference } from './memoizeByReference';
-import { convertPrice, getTargetPrice } from './prices';
 import { getTableValues } from './tableEntries';
 import { getNameKey } from './text';
-import { convertQuantity, getPriceUnit } from './units';
 
 export const QUICK_PICK_COUNT = 12;
 
@@ -82,39 +78,4 @@ export function getQuickPicks(products: readonly Product[]): Product[] {
     ...sortByUseCount(pinnedProducts),
     ...sortByUseCount(usedProducts).slice(0, QUICK_PICK_COUNT),
   ];
-}
-
-/** `target` keeps its own fields and takes from `source` those that it lacks. */
-export function mergeProductFields(
-  source: Product,
-  target: Product,
-  currency: string,
-): Product {
-  const packageSize = target.packageSize ?? source.packageSize;
-  const sourcePrice = getTargetPrice(source);
-  const convertedPrice =
-    sourcePrice &&
-    convertPrice(sourcePrice, getPriceUnit(target.defaultUnit), packageSize);
-  const sourceTargetPrice =
-    convertedPrice && roundMoney(convertedPrice, currency);
-  const sourceThreshold =
-    source.lowStockThreshold &&
-    convertQuantity(
-      { quantity: source.lowStockThreshold, unit: source.defaultUnit },
-      target.defaultUnit,
-      packageSize,
-    );
-
-  return {
-    ...target,
-    brand: target.brand ?? source.brand,
-    barcodes: union(target.barcodes, source.barcodes),
-    category: target.category ?? source.category,
-    imageId: target.imageId ?? source.imageId,
-    packageSize,
-    targetPrice: target.targetPrice ?? sourceTargetPrice,
-    lowStockThreshold: target.lowStockThreshold ?? sourceThreshold,
-    pinned: target.pinned || source.pinned,
-    useCount: target.useCount + source.useCount,
-  };
 }

@@ -177,7 +177,8 @@ export function compareStores(
     return { storeTotals, unpricedRows, cheapest, saving };
   }
 
-  const baselineStore = tripStore ?? cheapest.store;
+  const { store: baselineStore } =
+    storeTotals.find(({ store }) => store.id === tripStore?.id) ?? cheapest;
   const split = {
     baskets,
     baselineStore,

@@ -11,3 +11,13 @@ export function findStoreByName(
     store => getNameKey(store.name) === nameKey,
   );
 }
+
+export function createNewStore(id: string, name: string): Store {
+  return {
+    id,
+    name,
+    deleted: false,
+    categoryOrder: [],
+    isCategoryOrderManual: false,
+  };
+}

@@ -61,6 +61,10 @@ export function isCountUnit(unit: Unit): unit is 'pcs' | 'pack' {
   return unit === 'pcs' || unit === 'pack';
 }
 
+export function isMassUnit(unit: Unit): boolean {
+  return UNIT_TABLE[unit].baseUnit === 'g';
+}
+
 /**
  * A `packageSize` in pcs sizes a pack. A `packageSize` in mass or volume sizes
  * both a pack and a piece.

@@ -8,6 +8,7 @@ import { listItemOperations } from './reducers/listItems';
 import { listOperations } from './reducers/lists';
 import { locationOperations } from './reducers/locations';
 import { priceOperations } from './reducers/prices';
+import { productMergeOperations } from './reducers/productMerge';
 import { productOperations } from './reducers/products';
 import { settingsOperations } from './reducers/settings';
 import { storeOperations } from './reducers/stores';
@@ -24,6 +25,7 @@ export const { actions: operations, reducer: userDataReducer } = createSlice({
     ...listOperations,
     ...locationOperations,
     ...priceOperations,
+    ...productMergeOperations,
     ...productOperations,
     ...settingsOperations,
     ...storeOperations,

@@ -23,6 +23,8 @@ export const actionFactories = {
     operations.updateList({ id: listId, name, imageId }),
   setListStore: ({ listId, activeStoreId }) =>
     operations.setListStore({ listId, storeId: activeStoreId }),
+  moveTripToStore: ({ listId, storeId }) =>
+    operations.moveTripToStore({ listId, storeId }),
   reorderLists: ({ userData }) =>
     operations.reorderLists(Object.keys(userData.lists).reverse()),
   duplicateList: ({ userData, listId, name }) =>

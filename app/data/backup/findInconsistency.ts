@@ -52,15 +52,17 @@ function* checkMonths(
 }
 
 function* checkUniqueness(userData: UserData): Violations {
-  const listIds = (table: Record<string, { id: string } | { id: string }[]>) =>
+  const getEntityIds = (
+    table: Record<string, { id: string } | { id: string }[]>,
+  ) =>
     Object.values(table)
       .flat()
       .map(entry => entry.id);
   const uniqueValues = {
-    'list item id': listIds(userData.listItems),
-    'inventory item id': listIds(userData.inventory),
-    'price record id': listIds(userData.priceRecords),
-    'purchase id': listIds(userData.purchases),
+    'list item id': getEntityIds(userData.listItems),
+    'inventory item id': getEntityIds(userData.inventory),
+    'price record id': getEntityIds(userData.priceRecords),
+    'purchase id': getEntityIds(userData.purchases),
     barcode: Object.values(userData.products).flatMap(product => [
       ...new Set(product.barcodes),
     ]),

@@ -6,7 +6,7 @@ import type { PriceRecord, Product, Store, UserData } from '@app/data/entities';
 import { cleanText } from '@app/data/itemText/cleanText';
 import type { Language } from '@app/data/languages';
 import { createProduct, findProductByName } from '@app/data/products';
-import { findStoreByName } from '@app/data/stores';
+import { createNewStore, findStoreByName } from '@app/data/stores';
 import { getNameKey } from '@app/data/text';
 
 import type { ImportPlan } from './importPlan';
@@ -41,7 +41,7 @@ function getProductKey(name: string, brand: string | undefined): string {
 }
 
 /** Matches by barcode, then by name and brand, then by name if one side has no brand. */
-export function createProductMatcher(
+export function createImportProductMatcher(
   savedProducts: Record<string, Product>,
   language: Language,
   createId: () => string,
@@ -98,13 +98,7 @@ export function createStoreMatcher(
   const storesByKey = new Map<string, Store>();
 
   function addStore(name: string) {
-    const store = {
-      id: createId(),
-      name,
-      deleted: false,
-      categoryOrder: [],
-      isCategoryOrderManual: false,
-    };
+    const store = createNewStore(createId(), name);
     newStores.push(store);
     return store;
   }

@@ -7,7 +7,7 @@ import { type DateOrder, resolveDateOrder } from './csvDates';
 import { listIgnoredColumns } from './csvHeader';
 import type { CsvRow } from './csvText';
 import {
-  createProductMatcher,
+  createImportProductMatcher,
   createRecordMatcher,
   createStoreMatcher,
 } from './importMatchers';
@@ -62,7 +62,11 @@ function* buildPlan(
   options: ImportOptions,
 ): Generator<number, ImportPlan> {
   const { userData, language, today, createId } = options;
-  const products = createProductMatcher(userData.products, language, createId);
+  const products = createImportProductMatcher(
+    userData.products,
+    language,
+    createId,
+  );
   const stores = createStoreMatcher(userData.stores, createId);
   const savedRecords = createRecordMatcher(userData);
   for (const records of Object.values(userData.priceRecords)) {

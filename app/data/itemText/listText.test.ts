@@ -161,3 +161,15 @@ describe('parseListText', () => {
     );
   });
 });
+
+it.each([
+  ['butter, rice, 1,5 kg onions', ['butter', 'rice', 'onions']],
+  ['Beans, dried', ['Beans, dried']],
+])(
+  'splits the single line %j only if it enumerates items',
+  (text, expected) => {
+    expect(
+      parseListText(text, 'en', () => false).map(({ name }) => name),
+    ).toEqual(expected);
+  },
+);

@@ -86,6 +86,21 @@ function parseLineContent(
   return parseTypedLine(itemText, locale, isSavedProductName);
 }
 
+/** A single line is also split at its commas. One comma is part of a name: "Beans, dried". */
+function splitLines(
+  text: string,
+  isSavedProductName: (name: string) => boolean,
+): string[] {
+  const lines = unquoteCells(removeInvisibleCharacters(text))
+    .split(LINE_BREAK)
+    .filter(line => line.trim() !== '');
+  const [firstLine = ''] = lines;
+  const phrases = firstLine.split(/[,;]\s|、/);
+  const isEnumeration =
+    lines.length === 1 && phrases.length > 2 && !isSavedProductName(firstLine);
+  return isEnumeration ? phrases : lines;
+}
+
 /**
  * Reads one item per line. `locale` is a language code or a BCP 47 tag.
  * Name length, note length and item count are not checked against their limits.
@@ -96,8 +111,7 @@ export function parseListText(
   isSavedProductName: (name: string) => boolean,
 ): ParsedLine[] {
   const items: ParsedLine[] = [];
-  const lines = unquoteCells(removeInvisibleCharacters(text)).split(LINE_BREAK);
-  for (const line of lines) {
+  for (const line of splitLines(text, isSavedProductName)) {
     const trimmedLine = line.trim();
     const previousItem = items[items.length - 1];
     if (previousItem && trimmedLine.startsWith(NOTE_MARKER)) {

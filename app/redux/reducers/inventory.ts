@@ -9,7 +9,11 @@ import type { ProductCandidate } from '@app/data/products';
 import { type Amount, convertQuantity } from '@app/data/units';
 
 import { defineOperation, getTimestamp } from './defineOperation';
-import { addStock, changeStock } from './tables/inventoryTable';
+import {
+  addStock,
+  changeStock,
+  rescaleTransfers,
+} from './tables/inventoryTable';
 import { replaceListItem } from './tables/listItemTable';
 import { createProductResolver } from './tables/productTable';
 import { readDraft } from './tables/readDraft';
@@ -40,6 +44,7 @@ const saveInventoryItem = defineOperation(
     if (isUnitMismatch && !hasUnitDependentFields(product)) {
       product.defaultUnit = fields.unit;
     }
+    rescaleTransfers(userData, product, fields);
     userData.inventory[product.id] = {
       ...fields,
       id: userData.inventory[product.id]?.id ?? newInventoryItemId,

@@ -1,6 +1,11 @@
 import { v4 as createId } from 'uuid';
 
-import type { ListItem, ShoppingList } from '@app/data/entities';
+import type {
+  ListItem,
+  Purchase,
+  ShoppingList,
+  UserData,
+} from '@app/data/entities';
 import { createUncheckedItem } from '@app/data/listItems';
 
 import { defineOperation, getTimestamp } from './defineOperation';
@@ -38,7 +43,26 @@ const updateList = defineOperation(
   },
 );
 
+function getCartPurchases(userData: UserData, listId: string): Purchase[] {
+  return getListItems(userData, listId).flatMap(
+    item => findPurchase(userData, item.purchaseId) ?? [],
+  );
+}
+
 /** Items that were checked off before any store was chosen get this store. */
+function assignStore(
+  userData: UserData,
+  list: ShoppingList,
+  storeId: string | undefined,
+): void {
+  list.storeId = storeId;
+  if (!storeId) return;
+
+  for (const purchase of getCartPurchases(userData, list.id)) {
+    if (!purchase.storeId) setPurchaseStore(userData, purchase, storeId);
+  }
+}
+
 const setListStore = defineOperation(
   (input: { listId: string; storeId?: string }) => ({
     ...input,
@@ -47,14 +71,18 @@ const setListStore = defineOperation(
   (userData, { listId, storeId, timestamp }) => {
     const list = userData.lists[listId];
     if (!list) return;
-    Object.assign(list, { storeId, updatedAt: timestamp });
-    if (!storeId) return;
+    assignStore(userData, list, storeId);
+    list.updatedAt = timestamp;
+  },
+);
 
-    for (const item of getListItems(userData, listId)) {
-      const purchase = findPurchase(userData, item.purchaseId);
-      if (purchase && !purchase.storeId)
-        setPurchaseStore(userData, purchase, storeId);
-    }
+/** Corrects a trip whose items were checked off under another store. */
+const moveTripToStore = defineOperation(
+  (input: { listId: string; storeId: string }) => input,
+  (userData, { listId, storeId }) => {
+    if (!userData.stores[storeId]) return;
+    for (const purchase of getCartPurchases(userData, listId))
+      setPurchaseStore(userData, purchase, storeId);
   },
 );
 
@@ -100,7 +128,8 @@ const splitList = defineOperation(
   ) => {
     const list = userData.lists[listId];
     if (!list) return;
-    Object.assign(list, { storeId, updatedAt: timestamp });
+    assignStore(userData, list, storeId);
+    list.updatedAt = timestamp;
     insertList(userData, targetListId, newListFields, timestamp);
     moveUncheckedItems(userData, { listId, itemIds, targetListId });
   },
@@ -119,6 +148,7 @@ export const listOperations = {
   createList,
   updateList,
   setListStore,
+  moveTripToStore,
   reorderLists,
   duplicateList,
   splitList,

@@ -1,26 +1,16 @@
-import min from 'lodash-es/min';
 import { v4 as createId } from 'uuid';
 
-import type { InventoryItem, Product, UserData } from '@app/data/entities';
+import type { Product, UserData } from '@app/data/entities';
 import {
   assertCountWithinLimit,
   assertQuantityWithinLimit,
 } from '@app/data/limits';
-import type { DatedRecord } from '@app/data/monthlyTable';
-import {
-  createProduct,
-  mergeProductFields,
-  type ProductCandidate,
-} from '@app/data/products';
-import { type Amount, convertQuantity } from '@app/data/units';
+import { createProduct, type ProductCandidate } from '@app/data/products';
+import { convertQuantity } from '@app/data/units';
 
-import { defineOperation, getTimestamp } from './defineOperation';
-import { addStock } from './tables/inventoryTable';
-import {
-  getListItems,
-  insertListItem,
-  removeListItems,
-} from './tables/listItemTable';
+import { defineOperation } from './defineOperation';
+import { rescaleTransfers } from './tables/inventoryTable';
+import { removeListItems } from './tables/listItemTable';
 import { mapMatchingRecords } from './tables/monthlyRecords';
 import { findBarcodeOwners } from './tables/productTable';
 import { detachPriceRecords } from './tables/purchaseTable';
@@ -69,7 +59,9 @@ const updateProduct = defineOperation(
       const quantity =
         stockQuantity ?? convertQuantity(stock, unit, packageSize);
       if (quantity === undefined && stock.quantity > 0) return;
-      Object.assign(stock, { quantity: quantity ?? 0, unit });
+      const newStock = { quantity: quantity ?? 0, unit };
+      rescaleTransfers(userData, { ...product, packageSize }, newStock);
+      Object.assign(stock, newStock);
       assertQuantityWithinLimit(stock.quantity);
     }
     Object.assign(product, changes);
@@ -102,91 +94,9 @@ const deleteProduct = defineOperation(
   },
 );
 
-function reassignReferences(
-  userData: UserData,
-  sourceId: string,
-  targetId: string,
-): void {
-  const isOfSource = (entry: { productId: string }) =>
-    entry.productId === sourceId;
-  const reassignRecord = <Entry extends DatedRecord>(record: Entry) => [
-    { ...record, productId: targetId },
-  ];
-  mapMatchingRecords(userData.priceRecords, isOfSource, reassignRecord);
-  mapMatchingRecords(userData.purchases, isOfSource, reassignRecord);
-
-  for (const listId of Object.keys(userData.lists)) {
-    for (const sourceItem of removeListItems(userData, listId, isOfSource)) {
-      const item = { ...sourceItem, productId: targetId };
-      if (item.checked)
-        userData.listItems[listId] = [...getListItems(userData, listId), item];
-      else insertListItem(userData, item);
-    }
-  }
-}
-
-/** Ignores the date of stock that ran out. */
-function getEarliestExpiryDate(
-  items: (InventoryItem | undefined)[],
-): string | undefined {
-  return min(items.map(item => (item?.quantity ? item.expiryDate : undefined)));
-}
-
-const mergeProducts = defineOperation(
-  (input: {
-    sourceId: string;
-    targetId: string;
-    /** The source's stock in the target's unit. Required if it cannot convert. */
-    stockAmount?: Amount;
-  }) => ({ ...input, timestamp: getTimestamp() }),
-  (userData, { sourceId, targetId, stockAmount, timestamp }) => {
-    const { [sourceId]: source, [targetId]: target } = readDraft(
-      userData.products,
-    );
-    if (!source || !target || source === target) return;
-
-    const product = mergeProductFields(
-      source,
-      target,
-      userData.settings.currency,
-    );
-    assertQuantityWithinLimit(product.lowStockThreshold ?? 0);
-    const { [sourceId]: sourceStock, [targetId]: targetStock } = readDraft(
-      userData.inventory,
-    );
-    if (sourceStock) {
-      const addedAmount = addStock(
-        userData,
-        product,
-        stockAmount ?? sourceStock,
-        {
-          newInventoryItemId: sourceStock.id,
-          timestamp,
-        },
-      );
-      if (!addedAmount && sourceStock.quantity > 0) return;
-
-      const mergedStock = userData.inventory[targetId];
-      if (mergedStock) {
-        mergedStock.location = (targetStock ?? sourceStock).location;
-        mergedStock.expiryDate = getEarliestExpiryDate([
-          sourceStock,
-          targetStock,
-        ]);
-      }
-    }
-
-    userData.products[targetId] = product;
-    reassignReferences(userData, sourceId, targetId);
-    delete userData.inventory[sourceId];
-    delete userData.products[sourceId];
-  },
-);
-
 export const productOperations = {
   addProduct,
   updateProduct,
   removeProductFromLists,
   deleteProduct,
-  mergeProducts,
 };

@@ -1,6 +1,6 @@
 import { v4 as createId } from 'uuid';
 
-import { findStoreByName } from '@app/data/stores';
+import { createNewStore, findStoreByName } from '@app/data/stores';
 
 import { defineOperation } from './defineOperation';
 
@@ -10,13 +10,7 @@ const createStore = defineOperation(
   (userData, { name, id }) => {
     const existingStore = findStoreByName(userData.stores, name);
     if (!existingStore) {
-      userData.stores[id] = {
-        id,
-        name,
-        deleted: false,
-        categoryOrder: [],
-        isCategoryOrderManual: false,
-      };
+      userData.stores[id] = createNewStore(id, name);
     } else if (existingStore.deleted) {
       Object.assign(existingStore, { name, deleted: false });
     }

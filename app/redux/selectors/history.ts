@@ -48,11 +48,18 @@ export function selectPriceHistory(
   return getHistory(selectPriceIndex(state), productId);
 }
 
+export function selectPurchaseHistory(
+  state: RootState,
+  productId: string,
+): readonly Purchase[] {
+  return getHistory(selectPurchaseIndex(state), productId);
+}
+
 export function selectLastPurchase(
   state: RootState,
   productId: string,
 ): Purchase | undefined {
-  return getHistory(selectPurchaseIndex(state), productId).at(-1);
+  return selectPurchaseHistory(state, productId).at(-1);
 }
 
 export const getStorePrices = weakMapMemoize(rankStorePrices);

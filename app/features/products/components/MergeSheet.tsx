@@ -13,7 +13,11 @@ import { useCurrentSheet } from '@app/components/sheets/sheetContexts';
 import { Text } from '@app/components/Text';
 import type { Product } from '@app/data/entities';
 import { convertToStockAmount, getStockUnit } from '@app/data/inventory';
-import { mergeProductFields } from '@app/data/products';
+import {
+  getConflictingPackageSize,
+  mergeProductFields,
+  unpackAmount,
+} from '@app/data/productMerge';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectInventoryTable } from '@app/redux/selectors/tables';
@@ -43,7 +47,7 @@ export function MergeSheet({
     sourceStock !== undefined &&
     sourceStock.quantity > 0 &&
     !convertToStockAmount(
-      sourceStock,
+      unpackAmount(sourceStock, getConflictingPackageSize(source, target)),
       mergeProductFields(source, target, currency),
       targetStock,
     );

@@ -32,13 +32,8 @@ export function PriceFields({
   ...fieldProps
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const {
-    currencySymbol,
-    formatMoney,
-    formatPrice,
-    formatPriceInput,
-    formatPriceUnit,
-  } = useLocale();
+  const { currencySymbol, formatMoney, formatPriceInput, formatPriceUnit } =
+    useLocale();
   const labels = {
     unitPrice: t('prices.pricePerUnit', { unit: formatPriceUnit(unit) }),
     totalPrice: t('prices.totalPaid'),
@@ -47,7 +42,7 @@ export function PriceFields({
     resolvedPrice &&
     (kind === 'unitPrice'
       ? formatMoney(resolvedPrice.totalPrice)
-      : formatPrice(resolvedPrice));
+      : `${formatMoney(resolvedPrice.unitPrice)}/${formatPriceUnit(unit)}`);
 
   return (
     <View>

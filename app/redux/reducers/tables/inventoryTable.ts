@@ -18,6 +18,9 @@ import { assertQuantityWithinLimit } from '@app/data/limits';
 import { getDefaultLocation } from '@app/data/locations';
 import { type Amount, convertExactly } from '@app/data/units';
 
+import { replaceListItem } from './listItemTable';
+import { readDraft } from './readDraft';
+
 export interface StockChange {
   timestamp: string;
   /** Used if the product is not in the inventory yet. */
@@ -92,13 +95,15 @@ export function transferToInventory(
   );
 }
 
-/** Scales `stockAmount` by the ratio of `newAmount` to the amount of `item`. */
+/** Scales `stockAmount` by the ratio of `newAmount` to `oldAmount`. */
 function scaleStockAmount(
   stockAmount: Amount,
-  item: ListItem,
+  oldAmount: Amount,
   newAmount: Amount,
 ): Amount | undefined {
-  const ratio = convertExactly(newAmount, item.unit)?.div(item.quantity);
+  const ratio = convertExactly(newAmount, oldAmount.unit)?.div(
+    oldAmount.quantity,
+  );
   if (!ratio) return undefined;
 
   const quantity = roundQuantity(ratio.times(stockAmount.quantity));
@@ -131,4 +136,34 @@ export function reviseTransfer(
     timestamp,
   );
   return withTransferredAmount(item, next);
+}
+
+/**
+ * Call before `newStock` replaces the stock of `product`. A recorded transfer
+ * that cannot convert to the new unit keeps its share of the stock.
+ */
+export function rescaleTransfers(
+  userData: UserData,
+  product: Product,
+  newStock: Amount,
+): void {
+  const oldStock = userData.inventory[product.id];
+  if (!oldStock || oldStock.unit === newStock.unit) return;
+
+  for (const item of Object.values(readDraft(userData.listItems)).flat()) {
+    const { productId, transferredAmount } = item;
+    if (productId !== product.id || !transferredAmount) continue;
+    if (convertExactly(transferredAmount, newStock.unit, product.packageSize))
+      continue;
+
+    const share =
+      oldStock.quantity > 0
+        ? scaleStockAmount(newStock, oldStock, transferredAmount)
+        : undefined;
+    const quantity = Math.min(share?.quantity ?? 0, newStock.quantity);
+    replaceListItem(
+      userData,
+      withTransferredAmount(item, { quantity, unit: newStock.unit }),
+    );
+  }
 }

@@ -54,7 +54,7 @@ export function removeRecord<Entry extends DatedRecord>(
 /** Replaces each matching record by the records that `mapRecord` returns. */
 export function mapMatchingRecords<Entry extends DatedRecord>(
   table: MonthlyTable<Entry>,
-  isMatch: (record: Entry) => boolean,
+  isMatch: NoInfer<(record: Entry) => boolean>,
   mapRecord: NoInfer<(record: Entry) => Entry[]>,
 ): void {
   for (const [month, records] of Object.entries(readDraft(table))) {
