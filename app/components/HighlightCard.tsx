@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type IllustrationName, ILLUSTRATIONS } from '@app/theme/illustrations';
+import type { ColorName } from '@app/theme/themes';
 
 import { Card } from './Box';
 import { type Action, Button } from './Button';
@@ -11,6 +12,7 @@ import { Text } from './Text';
 interface Props {
   illustration: IllustrationName;
   title: string;
+  titleColor?: ColorName;
   message: string;
   action?: Action;
 }
@@ -19,6 +21,7 @@ interface Props {
 export function HighlightCard({
   illustration,
   title,
+  titleColor,
   message,
   action,
 }: Props): ReactNode {
@@ -27,7 +30,7 @@ export function HighlightCard({
       <View style={styles.line}>
         <Artwork source={ILLUSTRATIONS[illustration]} size={54} />
         <View style={styles.texts}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" color={titleColor}>
             {title}
           </Text>
           <Text variant="label">{message}</Text>

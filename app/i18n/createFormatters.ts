@@ -38,8 +38,8 @@ export interface Formatters {
   formatNumber(value: number): string;
   formatPercent(percent: number): string;
   formatMoney(value: number): string;
-  /** "$8.99/kg". A price per piece has no suffix. */
-  formatPrice(price: Price): string;
+  /** "$8.99/kg". A price per piece has no suffix, unless it is shown for another `amountUnit`. */
+  formatPrice(price: Price, amountUnit?: Unit): string;
   formatUnit(unit: Unit): string;
   /** The singular name of the unit that prices of `unit` are quoted in. */
   formatPriceUnit(unit: Unit): string;
@@ -98,10 +98,10 @@ export function createFormatters(
     formatNumber: value => numberFormat.format(value),
     formatPercent: percent => percentFormat.format(percent / 100),
     formatMoney,
-    formatPrice: ({ unitPrice, unit }) =>
-      unit === 'pcs'
+    formatPrice: ({ unitPrice, unit }, amountUnit = unit) =>
+      unit === 'pcs' && amountUnit === 'pcs'
         ? formatMoney(unitPrice)
-        : `${formatMoney(unitPrice)}/${t(`units.name.${unit}`)}`,
+        : `${formatMoney(unitPrice)}/${formatCountedUnit(unit, 1)}`,
     formatUnit: unit => t(`units.name.${unit}`),
     formatPriceUnit: unit => formatCountedUnit(getPriceUnit(unit), 1),
     formatAmount: ({ quantity, unit }) =>

@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   contentWithPicture: { paddingStart: 12 },
-  contentWithControl: { paddingEnd: 8 },
+  contentWithControl: { paddingEnd: 2 },
   picture: { alignItems: 'center', marginEnd: 4, minWidth: 42 },
   texts: { flex: 1 },
   value: { alignItems: 'flex-end', maxWidth: '50%', paddingEnd: 2 },

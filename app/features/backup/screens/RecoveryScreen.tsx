@@ -59,7 +59,7 @@ export function RecoveryScreen({ loadError, onReload }: Props): ReactNode {
       await serializeRawData(storage),
     );
     // The automatic backup can be newer than the file, and the next change replaces it.
-    if (source === 'pickedFile' && (await files.hasDocument(automatic))) {
+    if (source !== 'automatic' && (await files.hasDocument(automatic))) {
       await files.replaceDocument(
         beforeRestore,
         await files.readDocument(automatic),

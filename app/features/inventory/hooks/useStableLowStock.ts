@@ -6,7 +6,7 @@ const REGROUP_DELAY_MS = 1500;
 
 interface StableLowStock {
   isInLowGroup(row: StockRow): boolean;
-  holdGroup(row: StockRow): void;
+  deferRegrouping(row: StockRow): void;
 }
 
 /** Keeps a row in its group while its stepper is in use, so it stays under the finger. */
@@ -21,7 +21,7 @@ export function useStableLowStock(): StableLowStock {
 
   return {
     isInLowGroup: row => heldStates?.[row.item.id] ?? isLowStock(row),
-    holdGroup: useCallback(
+    deferRegrouping: useCallback(
       row =>
         setHeldStates(states => ({
           [row.item.id]: isLowStock(row),

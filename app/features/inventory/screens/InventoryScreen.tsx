@@ -29,7 +29,7 @@ export function InventoryScreen(): ReactNode {
   const chooseList = useChooseList();
   const restockItems = useRestock();
   const locationOptions = useLocationOptions();
-  const { isInLowGroup, holdGroup } = useStableLowStock();
+  const { isInLowGroup, deferRegrouping } = useStableLowStock();
   const { query, searchButton, searchField } = useCollapsibleSearch(
     t('inventory.search'),
   );
@@ -136,7 +136,7 @@ export function InventoryScreen(): ReactNode {
         filterKey={`${location}/${query}`}
         groups={groups}
         getItemKey={row => row.item.id}
-        renderItem={row => <InventoryRow row={row} onStep={holdGroup} />}
+        renderItem={row => <InventoryRow row={row} onStep={deferRegrouping} />}
         footer={rowCount === 0 && emptyState}
       />
     </TabScreen>

@@ -9,12 +9,14 @@ import type { Product } from '@app/data/entities';
 import { getDefaultAmount } from '@app/data/units';
 import { ProductGrid } from '@app/features/products/components/ProductGrid';
 import { useAddToList } from '@app/features/products/hooks/useAddToList';
-import { useAppSelector } from '@app/redux/hooks';
+import { useAppSelector, useReduxStore } from '@app/redux/hooks';
+import { selectLastPurchase } from '@app/redux/selectors/history';
 import { selectLastUsedList } from '@app/redux/selectors/lists';
 import { selectProductsToBuyAgain } from '@app/redux/selectors/products';
 
 export function BuyAgainSection(): ReactNode {
   const { t } = useTranslation();
+  const { getState } = useReduxStore();
   const addToList = useAddToList();
   const { pauseStyle, pauseTouches } = useTouchPause();
   const today = useToday();
@@ -25,7 +27,9 @@ export function BuyAgainSection(): ReactNode {
   if (products.length === 0) return null;
 
   function addProduct(product: Product) {
-    const amount = getDefaultAmount(product.defaultUnit);
+    const amount =
+      selectLastPurchase(getState(), product.id) ??
+      getDefaultAmount(product.defaultUnit);
     pauseTouches();
     addToList(list, [{ candidate: product, amount }]);
   }

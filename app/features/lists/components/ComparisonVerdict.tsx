@@ -33,6 +33,7 @@ export function ComparisonVerdict({
     return (
       <HighlightCard
         illustration="moneyBag"
+        titleColor="accent"
         title={t('compare.saveAt', {
           amount: formatMoney(saving.amount),
           store,

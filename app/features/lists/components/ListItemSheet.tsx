@@ -63,17 +63,17 @@ export function ListItemSheet({ row }: { row: ListRow }): ReactNode {
     if (!result) return false;
 
     const { note, targetPrice, ...amount } = result;
-    if (
-      !runOperation(
-        operations.updateListItem({
-          itemKey: item,
-          amount,
-          note,
-          productChanges: { targetPrice },
-        }),
-      )
-    )
-      return false;
+    const isTargetEdited =
+      form.values.targetPrice !== formatPriceInput(product.targetPrice);
+    const productChanges = isTargetEdited ? { targetPrice } : undefined;
+    const operation = operations.updateListItem({
+      itemKey: item,
+      amount,
+      note,
+      productChanges,
+    });
+    if (!runOperation(operation)) return false;
+
     // A unit that no longer converts has reversed the transfer.
     if (item.transferred) transferRow();
     return true;

@@ -6,53 +6,14 @@ import { ChipRow } from '@app/components/ChipGroup';
 import { useAppNavigation } from '@app/components/hooks/useAppNavigation';
 import { useDeferredSelector } from '@app/components/hooks/useDeferredSelector';
 import { useIsNarrowLayout } from '@app/components/hooks/useIsNarrowLayout';
-import { useRunOperation } from '@app/components/hooks/useRunOperation';
 import { useToday } from '@app/components/hooks/useToday';
-import { ChoiceSheet } from '@app/components/sheets/ChoiceSheet';
-import { useOpenSheet } from '@app/components/sheets/sheetContexts';
-import { NewStoreSheet } from '@app/features/stores/components/StoreNameSheets';
-import { useStoreOptions } from '@app/features/stores/hooks/useStoreOptions';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';
 import type { RootState } from '@app/redux/rootReducer';
 import { selectListItems } from '@app/redux/selectors/lists';
-import {
-  selectListStore,
-  selectStoreComparison,
-} from '@app/redux/selectors/stores';
-import { operations } from '@app/redux/userDataSlice';
+import { selectStoreComparison } from '@app/redux/selectors/stores';
 
-function TripStoreChip({ listId }: { listId: string }) {
-  const { t } = useTranslation();
-  const openSheet = useOpenSheet();
-  const runOperation = useRunOperation();
-  const options = useStoreOptions();
-  const store = useAppSelector(state => selectListStore(state, listId));
-  const setStore = (storeId: string | undefined) =>
-    runOperation(operations.setListStore({ listId, storeId }));
-  const createStore = () => openSheet(<NewStoreSheet onCreate={setStore} />);
-
-  function chooseStore() {
-    openSheet(
-      <ChoiceSheet
-        title={t('trip.storeTitle')}
-        options={[...options, { value: undefined, label: t('stores.none') }]}
-        value={store?.id}
-        createAction={{ label: t('stores.new'), onPress: createStore }}
-        onSelect={setStore}
-      />,
-    );
-  }
-
-  return (
-    <Chip
-      icon="storefront-outline"
-      trailingIcon="chevron-down"
-      label={store?.name ?? t('trip.chooseStore')}
-      onPress={options.length > 0 ? chooseStore : createStore}
-    />
-  );
-}
+import { TripStoreChip } from './TripStoreChip';
 
 function ComparisonChip({ listId }: { listId: string }) {
   const { t } = useTranslation();

@@ -24,7 +24,7 @@ export function RowDetails({
     target &&
     (target.unit === lastPrice?.unit
       ? formatMoney(target.unitPrice)
-      : formatPrice(target));
+      : formatPrice(target, item.unit));
 
   return (
     <Caption numberOfLines={4}>
@@ -33,7 +33,7 @@ export function RowDetails({
       {target && lastPrice && DETAIL_SEPARATOR}
       {lastPrice && (
         <Caption color={isAboveTarget ? 'warning' : 'textSecondary'}>
-          {t('prices.last', { price: formatPrice(lastPrice) })}
+          {t('prices.last', { price: formatPrice(lastPrice, item.unit) })}
           {isAboveTarget && '\u00A0↑'}
         </Caption>
       )}

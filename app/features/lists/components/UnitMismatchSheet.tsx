@@ -15,6 +15,7 @@ import { Text } from '@app/components/Text';
 import { getStockUnit } from '@app/data/inventory';
 import type { ListRow } from '@app/data/listTotals';
 import { derivePackageSize } from '@app/data/packageSize';
+import { isMassUnit } from '@app/data/units';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';
 import { continueOperation } from '@app/redux/rootReducer';
@@ -39,11 +40,13 @@ export function UnitMismatchSheet({
   const unit = useAppSelector(state =>
     getStockUnit(product, selectInventoryItem(state, product.id)),
   );
+  const units = [item.unit, unit];
   const form = useForm(
     z.object({ quantity: schemas.quantity, shouldRemember: z.boolean() }),
     {
       quantity: '',
-      shouldRemember: item.unit === 'pack',
+      // Loose pieces vary in weight, so that answer holds only for this purchase.
+      shouldRemember: !(units.includes('pcs') && units.some(isMassUnit)),
     },
   );
   // Replacing a package size would change how existing prices and stock convert.

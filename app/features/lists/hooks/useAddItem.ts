@@ -10,6 +10,7 @@ import {
 } from '@app/data/products';
 import { type Amount, getDefaultAmount, type Unit } from '@app/data/units';
 import { useAppSelector, useReduxStore } from '@app/redux/hooks';
+import { selectLastPurchase } from '@app/redux/selectors/history';
 import { selectListItems } from '@app/redux/selectors/lists';
 import { selectProductTable } from '@app/redux/selectors/tables';
 import { operations } from '@app/redux/userDataSlice';
@@ -53,9 +54,16 @@ export function useAddItem({
     return findListedItem(candidate)?.unit ?? product.defaultUnit;
   }
 
+  /** The first tap adds what was bought last time, and further taps add one. */
+  function getOneTapAmount(candidate: ProductCandidate): Amount {
+    const defaultAmount = getDefaultAmount(getUsualUnit(candidate));
+    if (!candidate.id || findListedItem(candidate)) return defaultAmount;
+    return selectLastPurchase(getState(), candidate.id) ?? defaultAmount;
+  }
+
   function addItem(
     candidate: ProductCandidate,
-    amount = getDefaultAmount(getUsualUnit(candidate)),
+    amount = getOneTapAmount(candidate),
   ) {
     const operation = operations.addListItems({
       listId,

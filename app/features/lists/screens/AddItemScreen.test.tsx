@@ -235,3 +235,14 @@ describe('Add all', () => {
     expect(await loadItemTexts()).toEqual([]);
   });
 });
+
+it('adds a quick pick in the amount that was last bought', async () => {
+  const { loadItemTexts } = await openAddItem({
+    products: [buildProduct({ useCount: 1 })],
+    purchases: [buildPurchase({ quantity: 6 })],
+  });
+
+  await pressButton('Add Milk');
+
+  expect(await loadItemTexts()).toEqual(['6 pcs Milk']);
+});

@@ -26,7 +26,8 @@ import { operations } from '@app/redux/userDataSlice';
 import type { ScreenProps } from '@app/routes';
 
 import { ComparisonVerdict } from '../components/ComparisonVerdict';
-import { ProductNames, SplitSection } from '../components/SplitSection';
+import { ProductNames } from '../components/ProductNames';
+import { SplitSection } from '../components/SplitSection';
 import { StoreTotalsSection } from '../components/StoreTotalsSection';
 
 interface ActionsProps {

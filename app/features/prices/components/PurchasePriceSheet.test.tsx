@@ -233,3 +233,12 @@ describe('from the cart', () => {
     expect(getPriceField()).toHaveDisplayValue('7.50');
   });
 });
+
+it('asks before closing discards a typed price', async () => {
+  await checkMilk();
+  await fillPrice('10.99');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});

@@ -7,18 +7,15 @@ import { useFieldSchemas } from '@app/components/forms/useFieldSchemas';
 import { useForm } from '@app/components/forms/useForm';
 import { useRunOperation } from '@app/components/hooks/useRunOperation';
 import { ProductTile } from '@app/components/PictureTile';
-import { Sheet } from '@app/components/sheets/Sheet';
+import { FormSheet } from '@app/components/sheets/FormSheet';
 import { useCurrentSheet } from '@app/components/sheets/sheetContexts';
 import type { Product, Purchase } from '@app/data/entities';
-import { findLatestPrice } from '@app/data/priceHistory';
 import {
-  calculateLineTotal,
-  convertPrice,
   getTargetPrice,
   type PriceInput,
   resolvePriceInput,
 } from '@app/data/prices';
-import { getPriceUnit } from '@app/data/units';
+import { suggestPrice } from '@app/data/priceSuggestion';
 import {
   PRICE_KINDS,
   PriceFields,
@@ -29,8 +26,16 @@ import { joinDetails } from '@app/i18n/joinDetails';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';
 import { continueOperation } from '@app/redux/rootReducer';
-import { selectPriceHistory } from '@app/redux/selectors/history';
+import {
+  selectPriceHistory,
+  selectPurchaseHistory,
+} from '@app/redux/selectors/history';
 import { operations } from '@app/redux/userDataSlice';
+
+interface PriceOptions {
+  kind: PriceInput['kind'];
+  storeId?: string;
+}
 
 interface Props {
   product: Product;
@@ -52,45 +57,31 @@ export function PurchasePriceSheet({
   const { closeSheet } = useCurrentSheet();
   const runOperation = useRunOperation();
   const schemas = useFieldSchemas();
-  const history = useAppSelector(state =>
-    selectPriceHistory(state, product.id),
+  const prices = useAppSelector(state => selectPriceHistory(state, product.id));
+  const purchases = useAppSelector(state =>
+    selectPurchaseHistory(state, product.id),
   );
 
-  function suggestValue({
-    kind,
-    storeId,
-  }: {
-    kind: PriceInput['kind'];
-    storeId?: string;
-  }) {
-    if (paidPrice)
-      return formatPriceInput(
-        resolvePriceInput(paidPrice, purchase, currency)[kind],
-      );
+  function getSuggestion(storeId: string | undefined) {
+    return (
+      paidPrice ??
+      suggestPrice(
+        { ...purchase, storeId },
+        { product, prices, purchases },
+        currency,
+      )
+    );
+  }
 
-    const lastPrice = findLatestPrice(history, product, {
-      unit: purchase.unit,
-      storeId,
-    });
-    if (!lastPrice) return '';
+  function suggestValue({ kind, storeId }: PriceOptions) {
+    const suggestion = getSuggestion(storeId);
     return formatPriceInput(
-      kind === 'unitPrice'
-        ? convertPrice(
-            lastPrice,
-            getPriceUnit(purchase.unit),
-            product.packageSize,
-          )
-        : calculateLineTotal(
-            purchase,
-            lastPrice,
-            currency,
-            product.packageSize,
-          ),
+      suggestion && resolvePriceInput(suggestion, purchase, currency)[kind],
     );
   }
 
   const initialOptions = {
-    kind: paidPrice?.kind ?? 'unitPrice',
+    kind: getSuggestion(purchase.storeId)?.kind ?? 'unitPrice',
     storeId: purchase.storeId,
   };
   const form = useForm(
@@ -104,11 +95,11 @@ export function PurchasePriceSheet({
   const { values } = form;
   const price =
     form.result && resolvePriceInput(form.result, purchase, currency);
+  const isSuggested = values.value === suggestValue(values);
   const targetPrice = getTargetPrice(product);
 
   /** A suggested value follows the options. A typed one stays. */
-  function changeOptions(changes: Partial<typeof initialOptions>) {
-    const isSuggested = values.value === suggestValue(values);
+  function changeOptions(changes: Partial<PriceOptions>) {
     form.setValues({
       ...changes,
       value: isSuggested
@@ -134,7 +125,8 @@ export function PurchasePriceSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
+      isDirty={!isSuggested}
       title={product.name}
       subtitle={joinDetails(
         formatAmount(purchase),
@@ -173,6 +165,6 @@ export function PurchasePriceSheet({
         isContinuation={isCheckOffPrompt}
         onChange={storeId => changeOptions({ storeId })}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

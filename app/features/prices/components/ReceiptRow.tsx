@@ -6,7 +6,7 @@ import { Row } from '@app/components/rows/Row';
 import { useOpenSheet } from '@app/components/sheets/sheetContexts';
 import { PriceText, Text } from '@app/components/Text';
 import type { Product, Purchase } from '@app/data/entities';
-import type { PriceInput } from '@app/data/prices';
+import { getEnteredPrice } from '@app/data/prices';
 import { joinDetails } from '@app/i18n/joinDetails';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';
@@ -22,18 +22,14 @@ export function ReceiptRow({
   product: Product;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatMoney, formatPrice } = useLocale();
+  const { currency, formatAmount, formatMoney, formatPrice } = useLocale();
   const openSheet = useOpenSheet();
   const record = useAppSelector(state =>
     selectPriceHistory(state, product.id).find(
       ({ id }) => id === purchase.priceRecordId,
     ),
   );
-  const { totalPrice } = purchase;
-  const paidPrice: PriceInput | undefined =
-    totalPrice === undefined
-      ? undefined
-      : { kind: 'totalPrice', value: totalPrice };
+  const paidPrice = record && getEnteredPrice(purchase, record, currency);
 
   return (
     <Row
@@ -44,8 +40,8 @@ export function ReceiptRow({
       )}
       picture={<ProductTile product={product} />}
       value={
-        paidPrice ? (
-          <PriceText>{formatMoney(paidPrice.value)}</PriceText>
+        purchase.totalPrice !== undefined ? (
+          <PriceText>{formatMoney(purchase.totalPrice)}</PriceText>
         ) : (
           <Text variant="label" weight="semibold" color="accent">
             {t('prices.add')}

@@ -28,7 +28,7 @@ export function useSingleScan(listId: string | undefined): SingleScan {
     useState<SingleScan['pendingLookup']>();
   const isBusyRef = useRef(false);
 
-  async function lookUpAndAsk(barcode: Barcode) {
+  async function resolveUnknownBarcode(barcode: Barcode) {
     const outcome = await new Promise<LookupOutcome>(resolve => {
       setPendingLookup({ skipLookup: () => resolve({ status: 'skipped' }) });
       lookUpBarcode(barcode).then(resolve);
@@ -45,7 +45,7 @@ export function useSingleScan(listId: string | undefined): SingleScan {
     const product =
       findSavedProduct(barcode) ??
       (await confirmInStoreProduct(barcode)) ??
-      (await lookUpAndAsk(barcode));
+      (await resolveUnknownBarcode(barcode));
     if (product)
       await openSheet(
         <ScannedProductSheet product={product} listId={listId} />,
