@@ -30,7 +30,9 @@ function ParameterSelect({ label, name, values }: SelectProps) {
         onChange={event => reloadWithParameter(name, event.target.value)}
       >
         {values.map(value => (
-          <option key={value}>{value}</option>
+          <option key={value} value={value}>
+            {value.replace(/[A-Z]/, ' $&').toLowerCase()}
+          </option>
         ))}
       </select>
     </label>
@@ -60,7 +62,8 @@ export function ControlPanel(): ReactNode {
         ))}
       </div>
 
-      <h2>Show the open scanner a barcode</h2>
+      <h2>Scan a barcode</h2>
+      <p>Open the Scan tab first.</p>
       <div className="buttons">
         {Object.entries(SAMPLE_BARCODES).map(([label, code]) => (
           <button key={code} onClick={() => camera.emitBarcode(code)}>

@@ -23,9 +23,15 @@ function defineBackHandler(): void {
   });
 }
 
-function defineFontScale(fontScale: number): void {
+/** The window is the phone frame, not the browser's window. */
+function defineWindow(fontScale: number): void {
+  const width = document.getElementById('phone')?.clientWidth ?? 0;
   const getDimensions = Dimensions.get;
-  Dimensions.get = name => ({ ...getDimensions(name), fontScale });
+  Dimensions.get = name => ({
+    ...getDimensions(name),
+    fontScale,
+    width,
+  });
   document.body.style.setProperty('--font-scale', String(fontScale));
 }
 
@@ -56,6 +62,12 @@ export function completeReactNativeWeb(fontScale: number): void {
     sendAccessibilityEvent: focusElement,
   });
   addEventListener('scroll', resetClippedScroll, { capture: true });
+  // bottom-sheet identifies its inputs through this method when findNodeHandle is missing.
+  Object.assign(HTMLElement.prototype, {
+    getScrollableNode() {
+      return this;
+    },
+  });
   defineBackHandler();
-  defineFontScale(fontScale);
+  defineWindow(fontScale);
 }
