@@ -126,6 +126,12 @@ describe('getQuickPickCandidates', () => {
     expect(getNames(candidates).slice(0, 3)).toEqual(['Bread', 'Milk', 'Eggs']);
   });
 
+  it('offers a common product that is saved but was never on a list', () => {
+    const milk = buildProduct({ useCount: 0 });
+
+    expect(getQuickPickCandidates({ milk }, MARKET)[0]).toBe(milk);
+  });
+
   it('adds no catalog entry to 12 used products', () => {
     const names = times(12, index => `Item ${index}`);
 

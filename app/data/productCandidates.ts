@@ -130,8 +130,12 @@ export function getQuickPickCandidates(
   if (freeSlotCount <= 0) return quickPicks;
 
   const commonCandidates = getCommonCatalogProducts(market.language)
-    .filter(entry => !findProductByName(products, entry.name))
-    .map(entry => toCandidate(entry.name, entry, market));
+    .map(
+      entry =>
+        findProductByName(products, entry.name) ??
+        toCandidate(entry.name, entry, market),
+    )
+    .filter(candidate => !quickPicks.some(({ id }) => id === candidate.id));
   return [...quickPicks, ...commonCandidates.slice(0, freeSlotCount)];
 }
 
