@@ -39,7 +39,7 @@ export function Chip({
           variant="label"
           weight={tone ? 'semibold' : 'medium'}
           color={foreground}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.label}
         >
           {label}
@@ -54,6 +54,7 @@ export function Chip({
 
 const styles = StyleSheet.create({
   touchArea: {
+    maxWidth: 288,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 6,

@@ -63,5 +63,5 @@ export function CartHeaderRow({
 }
 
 const styles = StyleSheet.create({
-  finishButton: { flexShrink: 1, paddingEnd: 12 },
+  finishButton: { flexShrink: 1, paddingHorizontal: 12 },
 });

@@ -7,6 +7,7 @@ import { useAppNavigation } from '@app/components/hooks/useAppNavigation';
 import { useDeferredSelector } from '@app/components/hooks/useDeferredSelector';
 import { useIsNarrowLayout } from '@app/components/hooks/useIsNarrowLayout';
 import { useToday } from '@app/components/hooks/useToday';
+import { Inline } from '@app/components/Inline';
 import { useLocale } from '@app/i18n/LocaleProvider';
 import { useAppSelector } from '@app/redux/hooks';
 import type { RootState } from '@app/redux/rootReducer';
@@ -49,11 +50,12 @@ export function ListToolbar({ listId }: { listId: string }): ReactNode {
   const hasUncheckedItems = useAppSelector(state =>
     selectListItems(state, listId).some(item => !item.checked),
   );
+  const Container = useIsNarrowLayout() ? Inline : ChipRow;
 
   return (
-    <ChipRow>
+    <Container>
       <TripStoreChip listId={listId} />
       {hasUncheckedItems && <ComparisonChip listId={listId} />}
-    </ChipRow>
+    </Container>
   );
 }

@@ -17,6 +17,9 @@ import { selectMonthSpending } from '@app/redux/selectors/spending';
 import { RADII } from '@app/theme/metrics';
 import type { Tone } from '@app/theme/tones';
 
+const MIN_TILE_WIDTH = 136;
+const WIDTH_PER_DIGIT = 14;
+
 function CountTile({
   icon,
   tone,
@@ -25,12 +28,13 @@ function CountTile({
   onPress,
 }: Required<Action> & { tone: Tone; value: string }) {
   const { fontScale } = useWindowDimensions();
+  const minWidth = Math.max(MIN_TILE_WIDTH, value.length * WIDTH_PER_DIGIT);
 
   return (
     <Touchable
       background="surface"
       onPress={onPress}
-      style={[styles.tile, { flexBasis: 136 * fontScale }]}
+      style={[styles.tile, { flexBasis: minWidth * fontScale }]}
     >
       <Spread>
         <IconTile icon={icon} tone={tone} />

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import { Box } from '@app/components/Box';
 import type { Action } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
 import { ScrollContent } from '@app/components/screens/ScrollContent';
@@ -26,13 +28,19 @@ export function CameraProblem({ problem, onRetry }: Props): ReactNode {
   };
 
   return (
-    <ScrollContent>
-      <EmptyState
-        illustration="camera"
-        title={t(`scanner.problems.${problem}.title`)}
-        message={t(`scanner.problems.${problem}.message`)}
-        action={actions[problem]}
-      />
-    </ScrollContent>
+    <Box background="background" style={styles.cover}>
+      <ScrollContent>
+        <EmptyState
+          illustration="camera"
+          title={t(`scanner.problems.${problem}.title`)}
+          message={t(`scanner.problems.${problem}.message`)}
+          action={actions[problem]}
+        />
+      </ScrollContent>
+    </Box>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { flex: 1 },
+});
