@@ -11,6 +11,7 @@ import { type Habit, HABITS, STORES } from './household';
 
 const WEEK_COUNT = 26;
 const WEEKLY_INFLATION = 0.002;
+const SPECIAL_DISCOUNT = 0.35;
 const CORNER_SHOP_INDEX = 2;
 const CORNER_SHOP_HABIT_COUNT = 3;
 
@@ -41,14 +42,17 @@ export function createPurchaseHistory(
     );
     const {
       name: storeName,
+      specials,
       priceFactor = 1,
       lastVisitDaysAgo = 0,
     } = STORES[storeIndex] ?? {};
     const variation =
       0.09 * getNoise(habitIndex * 4 + storeIndex * 7) +
       0.03 * getNoise(habitIndex + weeksAgo * 3);
+    const discount = specials?.includes(name) ? SPECIAL_DISCOUNT : 0;
     const value = roundMoney(
-      basePrice * (priceFactor + variation - weeksAgo * WEEKLY_INFLATION),
+      basePrice *
+        (priceFactor + variation - discount - weeksAgo * WEEKLY_INFLATION),
       currency,
     );
     const { totalPrice, ...price } = resolvePriceInput(

@@ -7,7 +7,12 @@ export const DEMO_BARCODE = '036000291452';
 
 export const STORES = [
   { name: 'Valu Foods', priceFactor: 0.92, lastVisitDaysAgo: 4 },
-  { name: 'Greenway', priceFactor: 1, lastVisitDaysAgo: 7 },
+  {
+    name: 'Greenway',
+    priceFactor: 1,
+    lastVisitDaysAgo: 7,
+    specials: ['Bananas', 'Avocados'],
+  },
   { name: 'Corner Shop', priceFactor: 1.2, lastVisitDaysAgo: 2 },
 ];
 

@@ -72,6 +72,7 @@ export const HOUSEHOLD_SCENES: Scenes = {
     'data=extreme',
     openPrices,
     pressButton('products.search'),
+    fillField('products.search', 'Organic'),
     pressButton(/^Organic/),
   ],
   'product-no-prices': [

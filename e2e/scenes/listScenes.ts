@@ -59,6 +59,21 @@ export const LIST_SCENES: Scenes = {
     ...completeTrip,
     pressButton('prices.addFor', { name: 'Soap' }),
   ],
+  'trip-price-prompt': [
+    'data=demo',
+    pressButton('settings.title'),
+    app =>
+      app.pressElement('switch', new RegExp(app.t('settings.askPriceOnCheck'))),
+    pressButton('common.back'),
+    openWeeklyList,
+    pressElement('checkbox', /^Milk/),
+  ],
+  'trip-store-change': [
+    'data=demo',
+    openWeeklyList,
+    pressButton(/^Greenway/),
+    pressElement('radio', /^Valu/),
+  ],
   'trip-finish': [
     'data=demo',
     pressButton(/^Drugstore/),
