@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow } from '@app/components/Button';
 import { useAppNavigation } from '@app/components/hooks/useAppNavigation';
 import { useRunOperation } from '@app/components/hooks/useRunOperation';
 import { useToday } from '@app/components/hooks/useToday';
 import { ProductTile } from '@app/components/PictureTile';
 import { ActionRow } from '@app/components/rows/ActionRow';
 import { NavigationRow } from '@app/components/rows/NavigationRow';
+import { EditButtons } from '@app/components/sheets/EditButtons';
 import { FormSheet } from '@app/components/sheets/FormSheet';
 import {
   useCurrentSheet,
@@ -74,14 +74,10 @@ export function InventoryItemSheet({
       picture={<ProductTile product={product} size={50} />}
       isDirty={form.isDirty}
       footer={
-        <ButtonRow>
-          <Button
-            label={t('common.delete')}
-            tone="danger"
-            onPress={handleDeletePress}
-          />
-          <Button label={t('common.save')} onPress={() => saveAndClose()} />
-        </ButtonRow>
+        <EditButtons
+          onDelete={handleDeletePress}
+          onSave={() => saveAndClose()}
+        />
       }
     >
       <InventoryFormFields form={form} product={product}>

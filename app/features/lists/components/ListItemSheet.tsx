@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, ButtonRow } from '@app/components/Button';
 import { AmountFields } from '@app/components/forms/AmountFields';
 import { TextField } from '@app/components/forms/TextField';
 import { useFieldSchemas } from '@app/components/forms/useFieldSchemas';
@@ -11,6 +10,7 @@ import { useAppNavigation } from '@app/components/hooks/useAppNavigation';
 import { useRunOperation } from '@app/components/hooks/useRunOperation';
 import { ProductTile } from '@app/components/PictureTile';
 import { NavigationRow } from '@app/components/rows/NavigationRow';
+import { EditButtons } from '@app/components/sheets/EditButtons';
 import { FormSheet } from '@app/components/sheets/FormSheet';
 import { SheetRows } from '@app/components/sheets/Sheet';
 import { useCurrentSheet } from '@app/components/sheets/sheetContexts';
@@ -97,14 +97,10 @@ export function ListItemSheet({ row }: { row: ListRow }): ReactNode {
       picture={<ProductTile product={product} size={50} />}
       isDirty={form.isDirty}
       footer={
-        <ButtonRow>
-          <Button
-            label={t('common.delete')}
-            tone="danger"
-            onPress={handleDeletePress}
-          />
-          <Button label={t('common.save')} onPress={() => saveAndClose()} />
-        </ButtonRow>
+        <EditButtons
+          onDelete={handleDeletePress}
+          onSave={() => saveAndClose()}
+        />
       }
     >
       <AmountFields
