@@ -1,9 +1,9 @@
 import flatten from 'lodash-es/flatten';
 
 import type { Product } from './entities';
-import { memoizeByReference } from './memoizeByReference';
 import { sortByUseCount } from './products';
 import { getSearchKey } from './text';
+import { memoizeByReference } from './weakMemoize';
 
 const getProductSearchKey = memoizeByReference((product: Product) =>
   getSearchKey(`${product.name} ${product.brand ?? ''}`),

@@ -2,9 +2,9 @@ import flatten from 'lodash-es/flatten';
 import groupBy from 'lodash-es/groupBy';
 
 import type { Product } from './entities';
-import { memoizeByReference } from './memoizeByReference';
 import { getTableValues } from './tableEntries';
 import { getNameKey } from './text';
+import { memoizeByReference } from './weakMemoize';
 
 export const QUICK_PICK_COUNT = 12;
 

@@ -1,4 +1,4 @@
-import { memoizeByReference } from './memoizeByReference';
+import { memoizeByReference } from './weakMemoize';
 
 // Enumerating thousands of keys takes milliseconds, so each version of an
 // immutable table is enumerated once.

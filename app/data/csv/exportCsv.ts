@@ -1,3 +1,5 @@
+import memoize from 'lodash-es/memoize';
+
 import { getCurrencyDecimals } from '@app/data/currencies';
 import { shiftDate } from '@app/data/dates';
 import type { Product, UserData } from '@app/data/entities';
@@ -98,18 +100,23 @@ export function exportPriceHistoryCsv(
       .flat()
       .map(purchase => [purchase.priceRecordId, purchase]),
   );
+  const getCells = memoize(getProductCells);
+  const getUnitCell = memoize((unit: Unit) => formatUnit(unit, csvLocale));
   const rows = listMonths(priceRecords)
     .flatMap(month => priceRecords[month] ?? [])
     .map(record => {
       const purchase = purchasesByRecordId.get(record.id);
       const quantity = purchase && convertQuantity(purchase, record.unit);
+      const { product, brand, barcode } = getCells(products[record.productId]);
       return {
-        ...getProductCells(products[record.productId]),
+        product,
+        brand,
+        barcode,
         date: record.date,
         store: record.storeId && stores[record.storeId]?.name,
         // Less than 0.5 g rounds to 0 kg, which is not a valid quantity.
         quantity: formatQuantity(quantity || undefined, csvLocale),
-        unit: formatUnit(record.unit, csvLocale),
+        unit: getUnitCell(record.unit),
         price: formatMoney(record.unitPrice, currency, csvLocale),
         total: formatMoney(purchase?.totalPrice, currency, csvLocale),
       };

@@ -1,6 +1,6 @@
-import { memoizeByReference } from '@app/data/memoizeByReference';
 import type { RawTables } from '@app/data/migrations';
 import { getTableKeys } from '@app/data/tableEntries';
+import { memoizeByReference } from '@app/data/weakMemoize';
 
 import type { PersistedState } from '../rootReducer';
 

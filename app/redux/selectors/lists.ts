@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import maxBy from 'lodash-es/maxBy';
 import sortBy from 'lodash-es/sortBy';
 
@@ -9,6 +9,7 @@ import {
   summarizeList,
 } from '@app/data/listTotals';
 import { getHistory } from '@app/data/monthlyTable';
+import { memoizeByFirstArgument } from '@app/data/weakMemoize';
 
 import type { RootState } from '../rootReducer';
 import { selectPriceIndex } from './history';
@@ -45,7 +46,7 @@ export function selectListItems(
 }
 
 /** A row keeps its identity until one of its inputs changes. */
-const getListRow = weakMapMemoize(buildListRow);
+const getListRow = memoizeByFirstArgument(buildListRow);
 
 export const selectListRows = createSelector(
   [
