@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeCamera } from '@test/fakes/createFakeCamera';
 import { buildList } from '@test/factories';
+import { createFakeCamera } from '@test/fakes/createFakeCamera';
 import { renderApp } from '@test/renderApp';
 import { pressButton, pressTab } from '@test/userActions';
 

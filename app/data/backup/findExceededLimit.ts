@@ -1,6 +1,6 @@
-import { countNoteCharacters } from '@app/data/listItems';
 import type { UserData } from '@app/data/entities';
 import { COUNT_LIMITS } from '@app/data/limits';
+import { countNoteCharacters } from '@app/data/listItems';
 import { countRecords } from '@app/data/monthlyTable';
 
 export interface ExceededLimit {
