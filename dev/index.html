@@ -8,6 +8,7 @@
     <link rel="stylesheet" href="/preview.css" />
   </head>
   <body>
+    <header class="visually-hidden"><h1>Pennyshelf</h1></header>
     <main id="phone">
       <p>Building Pennyshelf… The first build takes about a minute.</p>
     </main>

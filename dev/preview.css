@@ -33,6 +33,11 @@ body {
     sans-serif;
 }
 
+.visually-hidden {
+  clip-path: inset(50%);
+  position: absolute;
+}
+
 #phone {
   display: flex;
   height: 100%;
