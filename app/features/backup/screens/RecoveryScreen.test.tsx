@@ -92,6 +92,25 @@ it('keeps the automatic backup as the replaced data when a file is restored', as
   expect(files.documents['before-restore-backup.json']).toBe(BACKUP);
 });
 
+it('keeps the automatic backup when an older backup on the phone is restored', async () => {
+  const files = createFakeFiles({
+    'automatic-backup.json': BACKUP,
+    'before-restore-backup.json': serializeBackup(
+      buildUserData({ lists: [buildList({ name: 'Old' })] }),
+      NOW,
+    ),
+  });
+  await renderApp(undefined, {
+    files,
+    storage: createFakeStorage(CORRUPT_ENTRIES),
+  });
+
+  await pressButton(/Data from before the last restore/);
+  await pressButton('Restore');
+
+  expect(files.documents['before-restore-backup.json']).toBe(BACKUP);
+});
+
 describe.each([
   ['corrupt', () => createFakeStorage(CORRUPT_ENTRIES)],
   ['unreadable', createStorageWithOversizedValue],

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { doubleTapButton } from '@test/doubleTap';
 import {
   buildList,
+  buildPriceRecord,
   buildProduct,
   buildPurchase,
   buildStore,
@@ -62,5 +63,31 @@ it('adds everything to a list once after a double tap', async () => {
   expect((await loadUserData()).listItems.weekly).toMatchObject([
     { productId: 'milk', quantity: 2 },
     { productId: 'basil', quantity: 1 },
+  ]);
+});
+
+it('keeps the unit price of a row that is saved unchanged', async () => {
+  const { loadUserData } = await renderApp({
+    products: [buildProduct()],
+    priceRecords: [
+      buildPriceRecord({ id: 'price', unitPrice: 8.99, unit: 'kg' }),
+    ],
+    purchases: [
+      buildPurchase({
+        quantity: 500,
+        unit: 'g',
+        totalPrice: 4.5,
+        priceRecordId: 'price',
+      }),
+    ],
+  });
+  await pressTab('Stores');
+  await pressButton(/^No store/);
+
+  await pressButton(/^Milk/);
+  await pressButton('Save price');
+
+  expect((await loadUserData()).priceRecords['2027-03']).toMatchObject([
+    { unitPrice: 8.99 },
   ]);
 });
